@@ -1,0 +1,5 @@
+export * from './expected';
+export * from './limits';
+export * from './outcome';
+export * from './table';
+export type * from './verdict';

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** A number that a JSON double would spoil: a DECIMAL with its scale, a big integer, an infinity. */
+const exactNumberSchema = z.strictObject({ num: z.string().regex(/^-?(\d+(\.\d+)?|Infinity)$/) });
+
+/** A DATE (`2025-03-30`) or a TIMESTAMP (`2025-03-30 02:30:00`, maybe with a fraction), in no zone. */
+const dateSchema = z.strictObject({ date: z.string() });
+
+/**
+ * One value of a result, safe to send as JSON. `null` is every kind of missing (NULL, None, NaN,
+ * NaT, NA). A type that has no form here (TIME, INTERVAL, a list, a Period) travels as its text.
+ */
+export const cellSchema = z.union([
+  z.null(),
+  z.boolean(),
+  z.number(),
+  z.string(),
+  exactNumberSchema,
+  dateSchema,
+]);
+export type Cell = z.infer<typeof cellSchema>;
+export type Row = Cell[];
+
+/** Rows hold their cells by position, since two columns may share a name. */
+export const resultTableSchema = z.object({
+  columns: z.array(z.string()),
+  rows: z.array(z.array(cellSchema)),
+  /** The last column is a Python scalar or unnamed Series, and takes the expected column's name. */
+  unnamed: z.boolean().optional(),
+});
+export type ResultTable = z.infer<typeof resultTableSchema>;
+
+export function integerCell(value: bigint): Cell {
+  return Number.isSafeInteger(Number(value)) ? Number(value) : { num: String(value) };
+}
+
+export function floatCell(value: number): Cell {
+  if (Number.isNaN(value)) return null;
+  return Number.isFinite(value) ? value : { num: String(value) };
+}
+
+/** `decimalCell(1250n, 2)` is 12.50. */
+export function decimalCell(unscaled: bigint, scale: number): Cell {
+  if (scale === 0) return integerCell(unscaled);
+  const sign = unscaled < 0n ? '-' : '';
+  const digits = String(sign ? -unscaled : unscaled).padStart(scale + 1, '0');
+  return { num: `${sign}${digits.slice(0, -scale)}.${digits.slice(-scale)}` };
+}
