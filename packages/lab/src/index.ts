@@ -1,0 +1,2 @@
+export * from './engine/manifest';
+export * from './engine/types';
