@@ -1,0 +1,5 @@
+export * from './chart';
+export * from './course';
+export * from './dataset';
+export * from './lab';
+export * from './text';
