@@ -1,5 +1,10 @@
+export { canonicalText, cellNumber, cellType, clipText, formatCell, type CellType } from './cells';
+export * from './check-answer';
+export { columnsNotIn, nameUnnamedColumn } from './columns';
+export * from './compare';
 export * from './expected';
 export * from './limits';
+export * from './message';
 export * from './outcome';
 export * from './table';
 export type * from './verdict';

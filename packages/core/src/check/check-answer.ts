@@ -1,0 +1,50 @@
+import { nameUnnamedColumn } from './columns';
+import { compareTables } from './compare';
+import type { Expected } from './expected';
+import type { DataVariant, RunOutcome } from './outcome';
+import type { ResultTable } from './table';
+import type { CheckReport, Mismatch, RunAnswer } from './verdict';
+
+function findMistake(
+  table: ResultTable,
+  mismatch: Mismatch,
+  { mistakes = [], floatTol }: Expected,
+  variant: DataVariant,
+): number | undefined {
+  // The same wrong rows show the same mistake in any order, unless order is all that is wrong.
+  const rules = { floatTol, orderMatters: mismatch.kind === 'row_order' };
+  const index = mistakes.findIndex((mistake) => {
+    const known = variant === 'twin' ? mistake.twin : mistake;
+    return known && !compareTables(table, known, rules);
+  });
+  return index < 0 ? undefined : index;
+}
+
+async function checkOnTwin(
+  expected: Expected,
+  run: RunAnswer,
+): Promise<Omit<CheckReport, 'outcome'>> {
+  if (!expected.twin) return { verdict: { kind: 'correct' } };
+  const outcome = await run('twin');
+  // Neither of these says anything about the answer.
+  if (outcome.kind === 'stopped' || outcome.kind === 'crashed') return { verdict: outcome };
+  if (outcome.kind !== 'table') return { verdict: { kind: 'not_general', onTwin: outcome } };
+
+  const onTwin = compareTables(outcome.table, expected.twin, expected);
+  if (!onTwin) return { verdict: { kind: 'correct' } };
+  return {
+    verdict: { kind: 'not_general', onTwin },
+    mistakeIndex: findMistake(outcome.table, onTwin, expected, 'twin'),
+  };
+}
+
+/** Runs an answer and judges it: on the lab's data and then, if it holds there, on the twin. */
+export async function checkAnswer(expected: Expected, run: RunAnswer): Promise<CheckReport> {
+  const ran = await run('data');
+  if (ran.kind !== 'table') return { outcome: ran, verdict: ran };
+
+  const outcome: RunOutcome = { ...ran, table: nameUnnamedColumn(ran.table, expected.columns) };
+  const verdict = compareTables(ran.table, expected, expected);
+  if (!verdict) return { outcome, ...(await checkOnTwin(expected, run)) };
+  return { outcome, verdict, mistakeIndex: findMistake(ran.table, verdict, expected, 'data') };
+}
