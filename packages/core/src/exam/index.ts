@@ -1,0 +1,3 @@
+export * from './draw';
+export * from './score';
+export * from './timing';

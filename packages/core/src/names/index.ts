@@ -1,0 +1,3 @@
+export * from './display-name';
+export * from './drawable';
+export * from './sign-in';
