@@ -1,0 +1,16 @@
+"""What the worker calls. Nothing here tidies up after a run: the worker restores the heap."""
+
+import gc
+
+# Importing pandas makes many objects and no garbage, so collecting would only cost time.
+gc.disable()
+
+from .execute import run
+from .sandbox import seal
+from .tables import add_table, drop_tables
+
+__all__ = ["add_table", "drop_tables", "run"]
+
+seal()
+gc.freeze()
+gc.enable()

@@ -1,0 +1,30 @@
+"""Tracebacks that show the learner's own lines only."""
+
+from traceback import StackSummary, TracebackException
+
+from .results import Outcome
+
+FILENAME = "<lab>"
+MAX_FRAMES = 6
+MAX_PART_CHARS = 2000
+
+
+def error_outcome(error: BaseException) -> Outcome:
+    report = TracebackException.from_exception(error, lookup_lines=False, compact=True)
+    if isinstance(error, ImportError):
+        # Pyodide's notes advise installing the package, which a lab cannot do.
+        report.__notes__ = None
+
+    frames = [frame for frame in report.stack if frame.filename == FILENAME]
+    parts = [*StackSummary(frames[-MAX_FRAMES:]).format(), *report.format_exception_only()]
+    outcome: Outcome = {"kind": "error", "text": "".join(map(_shortened, parts)).strip()}
+
+    if isinstance(error, SyntaxError) and error.filename == FILENAME and error.lineno:
+        outcome["line"] = error.lineno
+    elif frames:
+        outcome["line"] = frames[-1].lineno
+    return outcome
+
+
+def _shortened(part: str) -> str:
+    return part if len(part) <= MAX_PART_CHARS else f"{part[:MAX_PART_CHARS]}…\n"

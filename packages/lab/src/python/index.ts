@@ -1,0 +1,84 @@
+import { LAB_LIMITS, type RunOutcome } from '@datacairn/core/check';
+
+import type { CodeRun } from '../engine/types';
+import type { ArrowTable, RunControl, Runtime, RuntimeFiles } from '../worker/runtime';
+import { readColumns, type SourceColumn } from './columns';
+import { saveFiles } from './file-system';
+import { saveHeap } from './heap';
+import { startInterpreter } from './interpreter';
+import { setTimeZoneToUtc } from './time-zone';
+
+/** harness/__init__.py */
+interface Harness {
+  add_table: (name: string, data: SourceColumn[], twin: SourceColumn[]) => void;
+  drop_tables: () => void;
+  run: (requestJson: string) => string;
+}
+
+/** WebAssembly memory never shrinks, so only a new worker gives this much back to the device. */
+const SWOLLEN_HEAP_BYTES = 352 * 1024 * 1024;
+
+/** These can reach a table without spelling out its name. */
+const NAMESPACE_LOOKUP = /(?<![.\w])(?:(?:globals|locals|vars|dir)\(\s*\)|eval\(|exec\()/;
+
+export async function startPython(files: RuntimeFiles): Promise<Runtime> {
+  setTimeZoneToUtc();
+  const interpreter = await startInterpreter(files);
+  // Reading a Python attribute makes a proxy, so all are read before the heap is saved.
+  const {
+    add_table: addTable,
+    drop_tables: dropTables,
+    run: runInHarness,
+  } = interpreter.pyodide.pyimport('_harness') as Harness;
+  const restoreFiles = saveFiles(interpreter.pyodide.FS);
+  /** Unset while the heap is clean and has no copy. */
+  let restoreHeap: (() => void) | undefined;
+  let unloaded: readonly ArrowTable[] = [];
+
+  function load(tables: readonly ArrowTable[]): void {
+    restoreHeap?.();
+    restoreHeap = undefined;
+    dropTables();
+    unloaded = tables;
+  }
+
+  function prepareHeapFor(code: string): void {
+    restoreHeap?.();
+    const wanted = tablesNamedIn(code, unloaded);
+    for (const { name, data, twin } of wanted) addTable(name, readColumns(data), readColumns(twin));
+    unloaded = unloaded.filter((table) => !wanted.includes(table));
+    if (!restoreHeap || wanted.length > 0) restoreHeap = saveHeap(interpreter);
+  }
+
+  function run({ code, variant, rowOrder }: CodeRun, control: RunControl): RunOutcome {
+    prepareHeapFor(code);
+    control.startClock();
+    let answer: string;
+    try {
+      answer = runInHarness(JSON.stringify({ code, variant, rowOrder, limits: LAB_LIMITS }));
+    } catch (error) {
+      control.retire();
+      return outcomeOfFatal(error);
+    }
+    const swollen = interpreter.memory.buffer.byteLength > SWOLLEN_HEAP_BYTES;
+    if (swollen || !restoreFiles()) control.retire();
+    return JSON.parse(answer) as RunOutcome;
+  }
+
+  return { load, run };
+}
+
+function tablesNamedIn(code: string, tables: readonly ArrowTable[]): readonly ArrowTable[] {
+  if (NAMESPACE_LOOKUP.test(code)) return tables;
+  const words = new Set(code.normalize('NFKC').match(/\p{ID_Continue}+/gu));
+  return tables.filter(({ name }) => words.has(name));
+}
+
+/** Two faults of the code end the interpreter itself. Anything else is ours, and is thrown on. */
+function outcomeOfFatal(error: unknown): RunOutcome {
+  if (error instanceof Error && /call stack|too much recursion/i.test(error.message)) {
+    return { kind: 'error', text: 'RecursionError: maximum recursion depth exceeded' };
+  }
+  if (error instanceof Error && error.name === 'Exit') return { kind: 'error', text: 'SystemExit' };
+  throw error;
+}
