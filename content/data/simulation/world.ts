@@ -121,6 +121,16 @@ export interface Turnaway {
   orderId: number | null;
 }
 
+export interface Delivery {
+  orderId: number;
+  slot: Slot;
+  driverId: number;
+  distanceKm: number;
+  dueAt: Moment;
+  deliveredAt: Moment;
+  rating: number | null;
+}
+
 export interface Prospect {
   id: number;
   arm: Arm;
@@ -150,9 +160,15 @@ export interface World {
   orders: Order[];
   slots: Slot[];
   turnaways: Turnaway[];
+  /** One for each delivered order. */
+  deliveries: Delivery[];
   prospects: Prospect[];
   /** By customer id, for everyone with a delivered order before the reminder test began. */
   reminderArms: Map<number, Arm>;
   /** Every month and hub; October to December 2025 total CHF 18,000 times `scale`. */
   marketingSpend: MarketingSpend[];
 }
+
+/** The orders that count towards every metric. */
+export const deliveredOrders = ({ orders }: World): Order[] =>
+  orders.filter(({ status }) => status === 'delivered');
