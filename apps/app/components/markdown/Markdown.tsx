@@ -1,0 +1,42 @@
+import { directionOf, languageOf, localise, type LocalisedText } from '@datacairn/core/locale';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+
+import { LeftToRight } from '@/components/ui/LeftToRight';
+import { useLocale } from '@/src/i18n/use-locale';
+
+import { ExampleContext, ProseContext, type Prose, type RenderExample } from './prose';
+import { RULES } from './rules';
+
+// The library's default would turn -- into a dash and (c) into a sign.
+const PARSER = MarkdownIt({ typographer: false });
+
+interface MarkdownProps extends Pick<Prose, 'variant' | 'typeface'> {
+  /** Course text, or a string that is already in the interface's language. */
+  text: LocalisedText | string;
+  renderExample?: RenderExample;
+}
+
+export function Markdown({
+  text,
+  variant = 'body',
+  typeface,
+  renderExample,
+}: MarkdownProps): ReactNode {
+  const locale = useLocale();
+  const [source, language] =
+    typeof text === 'string' ? [text, locale] : [localise(text, locale), languageOf(text, locale)];
+  const Frame = directionOf(language) === 'ltr' ? LeftToRight : View;
+  return (
+    <Frame>
+      <ProseContext value={{ language, variant, typeface }}>
+        <ExampleContext value={renderExample}>
+          <MarkdownDisplay markdownit={PARSER} rules={RULES}>
+            {source}
+          </MarkdownDisplay>
+        </ExampleContext>
+      </ProseContext>
+    </Frame>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionFill } from './ActionFill';
+import { Text } from './Text';
+
+function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).map((word) => Array.from(word)[0]);
+  // The non-joiner keeps two Arabic initials from forming a word.
+  return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters).join('\u200c').toUpperCase();
+}
+
+export function Avatar({ name, size }: { name: string; size: number }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-full bg-action"
+      style={{ width: size, height: size }}
+    >
+      <ActionFill />
+      <Text
+        allowFontScaling={false}
+        typeface="heavy"
+        className="text-white"
+        style={{ fontSize: size * 0.36, lineHeight: size * 0.6 }}
+      >
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}

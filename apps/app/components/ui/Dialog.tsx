@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+
+import { useDirection } from '@/src/i18n/use-locale';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View dir={direction} className="flex-1 items-center justify-center">
+          <View
+            aria-hidden
+            className="absolute inset-0 bg-black/60"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View className="max-h-[88%] w-[90%] max-w-md overflow-hidden rounded-dialog border border-line bg-card">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 p-6 sm:p-8"
+            >
+              <View className="flex-row items-center gap-3">
+                <Text variant="section" heading={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+              </View>
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

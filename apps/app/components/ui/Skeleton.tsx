@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
+
+const { pulse } = css.create({
+  pulse: {
+    animationName: css.keyframes({ to: { opacity: 0.45 } }),
+    animationDuration: 900,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+});
+
+export function Skeleton({ height }: { height: number }): ReactNode {
+  return (
+    <Animated.View aria-hidden style={pulse}>
+      <View className="rounded-cover bg-sunken" style={{ height }} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,85 @@
+import { directionOf, type Locale } from '@datacairn/core/locale';
+import type { ReactNode } from 'react';
+import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLocale } from '@/src/i18n/use-locale';
+import { classes } from '@/src/lib/classes';
+import type { Typeface } from '@/src/theme/font-files';
+import { fonts } from '@/src/theme/fonts';
+
+interface TextStyle {
+  size: string;
+  typeface: Typeface;
+  tracking?: string;
+}
+
+// Sizes are in rem, so that a browser's text size setting scales them.
+const VARIANTS = {
+  display: { size: 'text-[2rem] leading-10', typeface: 'heavy', tracking: 'tracking-[-0.64px]' },
+  hero: { size: 'text-[1.75rem] leading-9', typeface: 'heavy', tracking: 'tracking-[-0.56px]' },
+  title: { size: 'text-2xl leading-8', typeface: 'heavy', tracking: 'tracking-[-0.48px]' },
+  section: {
+    size: 'text-[1.375rem] leading-[1.875rem]',
+    typeface: 'heavy',
+    tracking: 'tracking-[-0.44px]',
+  },
+  card: { size: 'text-xl leading-7', typeface: 'heavy', tracking: 'tracking-[-0.4px]' },
+  lead: { size: 'text-lg leading-[1.625rem]', typeface: 'regular' },
+  body: { size: 'text-base leading-6', typeface: 'regular' },
+  small: { size: 'text-sm leading-5', typeface: 'regular' },
+  caption: { size: 'text-xs leading-4', typeface: 'bold' },
+  eyebrow: { size: 'text-xs uppercase leading-4', typeface: 'bold', tracking: 'tracking-[2px]' },
+  code: { size: 'text-[0.8125rem] leading-[1.375rem]', typeface: 'mono' },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof VARIANTS;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  typeface?: Typeface;
+  /** Set where the text is not in the interface's language; it picks font and direction. */
+  language?: Locale;
+  /** Makes the text a heading of this level. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  typeface,
+  language,
+  heading,
+  className,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const locale = useLocale();
+  const preset: TextStyle = VARIANTS[variant];
+  const written = language ?? (variant === 'code' ? 'en' : locale);
+  const direction = directionOf(written);
+  // Phones have no "start": there, "left" means the side on which the layout begins.
+  const nativeStart = direction === directionOf(locale) ? 'text-left' : 'text-right';
+
+  return (
+    <NativeText
+      dir={direction}
+      lang={written}
+      role={heading && 'heading'}
+      aria-level={heading}
+      className={classes(
+        'text-ink',
+        preset.size,
+        direction === 'ltr' && preset.tracking,
+        Platform.OS !== 'web' && variant !== 'code' && nativeStart,
+        className,
+      )}
+      style={[
+        {
+          fontFamily: fonts.family(typeface ?? preset.typeface, written),
+          writingDirection: direction,
+        },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules; only phones need the neighbouring file.
+export {};

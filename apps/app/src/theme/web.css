@@ -1,0 +1,18 @@
+html {
+  background: var(--page);
+  -webkit-font-smoothing: antialiased;
+}
+
+html.dark {
+  color-scheme: dark;
+}
+
+/* Joined glyphs would hide from a learner which keys make >= or !=. */
+* {
+  font-variant-ligatures: no-contextual;
+}
+
+:focus-visible {
+  outline: 2px solid var(--brand);
+  outline-offset: 2px;
+}

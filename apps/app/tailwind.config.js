@@ -1,0 +1,32 @@
+const palette = require('./src/theme/palette.json');
+
+const variables = (theme) =>
+  Object.fromEntries(Object.entries(theme).map(([token, colour]) => [`--${token}`, colour]));
+const themed = Object.fromEntries(
+  Object.keys(palette.light).map((token) => [token, `var(--${token})`]),
+);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [`${__dirname}/{app,components,src}/**/*.{ts,tsx}`],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    extend: {
+      colors: { ...themed, ...palette.fixed },
+      borderRadius: {
+        option: '12px',
+        panel: '16px',
+        input: '20px',
+        cover: '28px',
+        card: '32px',
+        dialog: '40px',
+        group: '48px',
+      },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({ ':root': variables(palette.light), '.dark:root': variables(palette.dark) }),
+  ],
+};
