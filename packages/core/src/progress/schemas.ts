@@ -7,7 +7,9 @@ const MAX_LAB_NUMBER = 10_000;
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
-export const storableTextSchema = z.string().overwrite((text) => text.replace(UNSTORABLE, '\ufffd'));
+export const storableTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(UNSTORABLE, '\ufffd'));
 export const codeSchema = storableTextSchema.max(
   MAX_CODE_LENGTH,
   `Code is limited to ${MAX_CODE_LENGTH} characters`,
@@ -45,3 +47,7 @@ export const lessonProgressSchema = z.object({
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 
 export type ProgressByLesson = Readonly<Record<string, LessonProgress>>;
+
+/** How far a learner is with a lesson, without the code. */
+export type LessonMarks = Pick<LessonProgress, 'status' | 'labs_passed' | 'quiz_best'>;
+export type MarksByLesson = Readonly<Record<string, LessonMarks>>;
