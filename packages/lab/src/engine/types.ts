@@ -1,5 +1,7 @@
 import type { DataVariant, LabLanguage, RunOutcome } from '@datacairn/core/check';
 
+export type Bytes = Uint8Array<ArrayBuffer>;
+
 /** A table's two Parquet files, each named by its SHA-256. */
 export interface DatasetTable {
   name: string;
@@ -26,6 +28,8 @@ export interface RunRequest extends CodeRun {
 }
 
 export type EngineStatus = 'off' | 'starting' | 'ready' | 'running';
+
+export type StatusListener = (language: LabLanguage, status: EngineStatus) => void;
 
 /** Calls for one language are served in order, each starting the engine if need be. */
 export interface LabEngine {

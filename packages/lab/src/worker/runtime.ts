@@ -27,6 +27,8 @@ export interface RunControl {
 export interface Runtime {
   /** Replaces all tables. */
   load: (tables: readonly ArrowTable[]) => void | Promise<void>;
+  /** Does ahead of time what would slow the first run. Called once after a load, if time allows. */
+  warmUp?: () => void;
   /** Faults in the code are outcomes. A throw means that the runtime broke, and replaces it. */
   run: (run: CodeRun, control: RunControl) => RunOutcome | Promise<RunOutcome>;
 }

@@ -1,0 +1,60 @@
+import type { WorkerApi } from '../worker/protocol';
+import { fileNamed, SCRIPT_FILE, type EngineFile, type EnginePart } from './manifest';
+import { connect, type Channel, type Remote } from './rpc';
+import type { Bytes } from './types';
+
+export interface WorkerHandle extends Channel {
+  onError: (listener: (error: Error) => void) => void;
+  terminate: () => void;
+}
+
+/** All that differs between the engine page and Node. */
+export interface Platform {
+  filesOf: (part: EnginePart) => EngineFile[] | Promise<EngineFile[]>;
+  read: (file: EngineFile) => Promise<Bytes>;
+  spawn: (script: Bytes) => WorkerHandle | Promise<WorkerHandle>;
+}
+
+export interface StartedWorker<Api extends object> {
+  api: Remote<Api>;
+  /** Ends the worker and rejects the calls that wait for it. */
+  end: () => void;
+}
+
+export type LaunchWorker = <Api extends object>(
+  part: EnginePart,
+  events: object,
+) => Promise<StartedWorker<Api>>;
+
+export function createLauncher(platform: Platform): LaunchWorker {
+  const compiled = new Map<string, WebAssembly.Module>();
+
+  async function contentOf(file: EngineFile): Promise<Bytes | WebAssembly.Module> {
+    if (!file.name.endsWith('.wasm')) return platform.read(file);
+    const module =
+      compiled.get(file.sha256) ?? (await WebAssembly.compile(await platform.read(file)));
+    compiled.set(file.sha256, module);
+    return module;
+  }
+
+  return async <Api extends object>(part: EnginePart, events: object) => {
+    const files = await platform.filesOf(part);
+    const script = fileNamed(SCRIPT_FILE, files);
+    const worker = await platform.spawn(await platform.read(script));
+    const api = connect<WorkerApi>(worker, events);
+    const end = (cause?: Error): void => {
+      worker.terminate();
+      api.$close(cause);
+    };
+    worker.onError(end);
+    try {
+      const others = files.filter((file) => file !== script);
+      await Promise.all(others.map(async (file) => api.addFile(file.name, await contentOf(file))));
+      await api.start();
+    } catch (error) {
+      end();
+      throw error;
+    }
+    return { api: api as unknown as Remote<Api>, end };
+  };
+}

@@ -1,0 +1,4 @@
+import { startPython } from '../python';
+import { serveRuntime } from '../worker/serve';
+
+serveRuntime(startPython);

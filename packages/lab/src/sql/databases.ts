@@ -1,0 +1,101 @@
+import { DuckDBAccessMode, type DuckDBBindings } from '@duckdb/duckdb-wasm/blocking';
+
+import type { CodeRun, RowOrder } from '../engine/types';
+import type { ArrowTable } from '../worker/runtime';
+import { openDatabase, quoteName } from './duckdb';
+
+type Rows = Pick<CodeRun, 'variant' | 'rowOrder'>;
+
+/** Data and twin, each in three row orders. */
+const MAX_FILES = 6;
+/** How long DuckDB works on a query before it lets a cancellation through. */
+const POLLING_INTERVAL_MS = 50;
+
+const NOW = 'CAST(system.main.transaction_timestamp() AS TIMESTAMP)';
+
+/** Without the ICU extension, the clock's functions are missing or useless in arithmetic. */
+const CLOCK_MACROS = Object.entries({
+  now: NOW,
+  get_current_timestamp: NOW,
+  current_localtimestamp: NOW,
+  current_date: `CAST(${NOW} AS DATE)`,
+  today: `CAST(${NOW} AS DATE)`,
+  get_current_time: `CAST(${NOW} AS TIME)`,
+  current_localtime: `CAST(${NOW} AS TIME)`,
+})
+  .map(([name, body]) => `CREATE MACRO ${quoteName(name)}() AS ${body};`)
+  .join('');
+
+const LOCK = `
+  SET temp_directory = '';
+  SET enable_external_access = false;
+  SET lock_configuration = true;`;
+
+/** A dataset's in-memory database files: one for each set of rows, written when first needed. */
+export class Databases {
+  private tables: readonly ArrowTable[] = [];
+  private readonly files = new Set<string>();
+
+  constructor(private readonly bindings: DuckDBBindings) {}
+
+  setTables(tables: readonly ArrowTable[]): void {
+    this.dropFiles();
+    this.tables = tables;
+  }
+
+  /** Opens afresh every time, since even a SELECT can change state, as `enable_logging()` does. */
+  openReadOnly(rows: Rows): number {
+    const connection = openDatabase(this.bindings, {
+      path: this.fileOf(rows),
+      accessMode: DuckDBAccessMode.READ_ONLY,
+      query: { queryPollingInterval: POLLING_INTERVAL_MS },
+    });
+    this.bindings.runQuery(connection, LOCK);
+    return connection;
+  }
+
+  private fileOf(rows: Rows): string {
+    // One file name in many folders, so that the database is called the same in all of them.
+    const path = `${[rows.variant, ...Object.values(rows.rowOrder ?? {})].join('-')}/lab.db`;
+    if (!this.files.has(path)) {
+      if (this.files.size === MAX_FILES) this.dropFiles();
+      this.write(path, rows);
+      this.files.add(path);
+    }
+    return path;
+  }
+
+  private write(path: string, { variant, rowOrder }: Rows): void {
+    const { bindings } = this;
+    for (const file of withLog(path)) bindings.registerFileBuffer(file, new Uint8Array());
+    // Only with direct I/O does DuckDB take an empty file for a new database.
+    const config = { path, accessMode: DuckDBAccessMode.READ_WRITE, useDirectIO: true };
+    const connection = openDatabase(bindings, config);
+    bindings.runQuery(connection, `SET force_compression = 'uncompressed'; ${CLOCK_MACROS}`);
+    if (rowOrder) bindings.runQuery(connection, "ATTACH ':memory:' AS stored; USE stored");
+    for (const [index, { name, [variant]: arrow }] of this.tables.entries()) {
+      bindings.insertArrowFromIPCStream(connection, arrow, { name, create: true });
+      if (rowOrder) bindings.runQuery(connection, reorderedCopy(name, rowOrder, index));
+    }
+    bindings.runQuery(connection, 'CHECKPOINT lab');
+    bindings.disconnect(connection);
+  }
+
+  private dropFiles(): void {
+    if (this.files.size === 0) return;
+    // Opening an empty database is the only way to close the last file.
+    this.bindings.open({});
+    this.bindings.dropFiles([...this.files].flatMap(withLog));
+    this.files.clear();
+  }
+}
+
+function withLog(path: string): string[] {
+  return [path, `${path}.wal`];
+}
+
+function reorderedCopy(table: string, order: RowOrder, salt: number): string {
+  const key = order.kind === 'reversed' ? 'rowid DESC' : `hash(rowid || '/${order.seed}/${salt}')`;
+  const name = quoteName(table);
+  return `CREATE TABLE lab.main.${name} AS FROM stored.main.${name} ORDER BY ${key}`;
+}
