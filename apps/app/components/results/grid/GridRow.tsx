@@ -1,0 +1,134 @@
+import { clipText, formatCell, type Row } from '@datacairn/core/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { classes } from '@/src/lib/classes';
+
+import {
+  CELL_PADDING,
+  fractionChars,
+  type GridColumn,
+  type GridLayout,
+  type GridMark,
+} from './layout';
+
+export interface OpenedCell {
+  column: string;
+  text: string;
+}
+
+export interface RowContext {
+  layout: GridLayout;
+  /** The columns to draw; the others are too far off screen. */
+  columns: GridColumn[];
+  mark?: GridMark;
+  onOpen: (cell: OpenedCell) => void;
+}
+
+const MISSING = 'NULL';
+
+function Highlight(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('results.marked')}
+      className="absolute inset-0 rounded-md border-2 border-danger bg-danger-tint"
+    />
+  );
+}
+
+interface CellProps {
+  column: GridColumn;
+  text: string | null;
+  context: RowContext;
+  /** Absent in the header. */
+  rowIndex?: number;
+}
+
+function GridCell({ column, text, context, rowIndex }: CellProps): ReactNode {
+  const { layout, mark, onOpen } = context;
+  const isHeader = rowIndex === undefined;
+  const whole = text ?? MISSING;
+  const shown = clipText(whole, column.chars).replace(/\r?\n/g, '↵');
+  const toPoint = isHeader || text === null ? 0 : column.fractionChars - fractionChars(shown);
+  const content = (
+    <Text
+      selectable={shown === whole}
+      variant="code"
+      typeface={isHeader ? 'monoBold' : 'mono'}
+      numberOfLines={1}
+      className={classes(
+        'web:!whitespace-pre',
+        column.isNumeric && 'text-right',
+        text === null && 'italic text-ink-muted',
+      )}
+      style={{ marginEnd: Math.max(0, toPoint) * layout.charWidth }}
+    >
+      {shown}
+    </Text>
+  );
+  return (
+    <View
+      role={isHeader ? 'columnheader' : 'cell'}
+      className="justify-center"
+      style={{ width: column.width, paddingHorizontal: CELL_PADDING }}
+    >
+      {mark?.columnIndex === column.index && mark.rowIndex === rowIndex && <Highlight />}
+      {shown === whole ? (
+        content
+      ) : (
+        <Pressable
+          role="button"
+          hitSlop={4}
+          className="flex-1 justify-center active:opacity-60"
+          onPress={() => onOpen({ column: column.name, text: whole })}
+        >
+          {content}
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+interface GridRowProps {
+  row: Row;
+  context: RowContext;
+  /** Absent for the header. */
+  rowIndex?: number;
+}
+
+export function GridRow({ row, context, rowIndex }: GridRowProps): ReactNode {
+  const { layout, columns } = context;
+  const isHeader = rowIndex === undefined;
+  const ground = isHeader ? 'bg-sunken' : 'bg-card';
+  return (
+    <View
+      role="row"
+      className={classes('flex-row', ground, !isHeader && 'border-t border-line')}
+      style={{ height: layout.rowHeight }}
+    >
+      <View
+        role={isHeader ? 'columnheader' : 'rowheader'}
+        className={classes('z-10 items-center justify-center web:sticky web:start-0', ground)}
+        style={{ width: layout.gutter, marginEnd: (columns[0]?.left ?? 0) - layout.gutter }}
+      >
+        <Text variant="caption" typeface="mono" className="text-ink-muted">
+          {isHeader ? '#' : rowIndex + 1}
+        </Text>
+      </View>
+      {columns.map((column) => (
+        <GridCell
+          key={column.index}
+          column={column}
+          text={formatCell(row[column.index] ?? null)}
+          context={context}
+          rowIndex={rowIndex}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { cellType, formatCell, type ResultTable } from '@datacairn/core/check';
+import { max, sum } from 'd3-array';
+
+/** The column, or the one cell of it, that Check points at. */
+export interface GridMark {
+  columnIndex: number;
+  rowIndex?: number;
+}
+
+export interface GridColumn {
+  index: number;
+  name: string;
+  left: number;
+  width: number;
+  /** How many characters fit. */
+  chars: number;
+  isNumeric: boolean;
+  /** The longest fraction with its point, by which numbers line up. */
+  fractionChars: number;
+}
+
+export interface GridLayout {
+  columns: GridColumn[];
+  /** The width of the row numbers. */
+  gutter: number;
+  width: number;
+  charWidth: number;
+  rowHeight: number;
+}
+
+export const CELL_PADDING = 12;
+const CHAR_WIDTH = 8;
+const ROW_HEIGHT = 36;
+const MAX_CHARS = 32;
+const MAX_ALIGNED_FRACTION = 5;
+
+export function fractionChars(text: string): number {
+  return /\.\d+$/.exec(text)?.[0].length ?? 0;
+}
+
+/** Every character is equally wide, so widths follow from the text without measuring it. */
+export function layOutGrid(table: ResultTable, viewport: number, textScale: number): GridLayout {
+  const charWidth = CHAR_WIDTH * textScale;
+  const gutter = Math.max(2, String(table.rows.length).length) * charWidth + CELL_PADDING * 1.5;
+  const measured = table.columns.map((name, index) => {
+    const cells = table.rows.map((row) => row[index] ?? null);
+    const types = new Set(cells.map(cellType).filter((type) => type !== 'missing'));
+    const isNumeric = types.size === 1 && types.has('number');
+    const texts = cells.map((cell) => formatCell(cell) ?? 'NULL');
+    const longest = isNumeric ? (max(texts, fractionChars) ?? 0) : 0;
+    const fraction = longest <= MAX_ALIGNED_FRACTION ? longest : 0;
+    const lengths = texts.map((text) => text.length + (fraction && fraction - fractionChars(text)));
+    const width = Math.min(MAX_CHARS, Math.max(name.length, ...lengths)) * charWidth;
+    return { index, name, isNumeric, fractionChars: fraction, width: width + 2 * CELL_PADDING };
+  });
+
+  const needed = sum(measured, ({ width }) => width);
+  const stretch = Math.max(1, (viewport - gutter) / needed);
+  let left = gutter;
+  const columns = measured.map((column) => {
+    const width = column.width * stretch;
+    const chars = Math.floor((width - 2 * CELL_PADDING + 0.5) / charWidth);
+    left += width;
+    return { ...column, width, chars, left: left - width };
+  });
+  return { columns, gutter, width: Math.round(left), charWidth, rowHeight: ROW_HEIGHT * textScale };
+}
+
+/** The columns within reach of one sideways page, so that 50 columns cost no more than 15. */
+export function columnsNear(layout: GridLayout, page: number, viewport: number): GridColumn[] {
+  const [from, to] = [(page - 1) * viewport, (page + 2) * viewport];
+  return layout.columns.filter(({ left, width }) => left + width >= from && left <= to);
+}
