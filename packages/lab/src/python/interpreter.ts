@@ -6,6 +6,8 @@ import { installLibrary, PYTHON_FILES, type LibraryIndex } from './library';
 
 interface EmscriptenModule {
   _sbrk: (increment: number) => number;
+  /** The linker's table of symbols and their addresses. */
+  GOT: Record<string, { value: number }>;
 }
 
 declare global {
@@ -54,6 +56,7 @@ export async function startInterpreter(files: RuntimeFiles): Promise<Interpreter
     },
   });
   const module = await created;
+  skipResolvedSymbols(module.GOT);
   return { pyodide, memory, heapEnd: () => module._sbrk(0) };
 }
 
@@ -74,4 +77,14 @@ function answerFetch(interpreter: Uint8Array<ArrayBuffer>): void {
   const wasm = new Response(interpreter, { headers: { 'content-type': 'application/wasm' } });
   globalThis.fetch = (url) =>
     Promise.resolve(url instanceof URL && url.pathname.endsWith('.wasm') ? wasm : new Response());
+}
+
+/**
+ * After each of some fifty native modules, the linker searches its whole table for unresolved
+ * symbols: a sixth of the start. Moved to the table's prototype, symbols are found but not searched.
+ */
+function skipResolvedSymbols(symbols: EmscriptenModule['GOT']): void {
+  const resolved = Object.entries(symbols).filter(([, address]) => address.value !== 0);
+  for (const [name] of resolved) Reflect.deleteProperty(symbols, name);
+  Object.setPrototypeOf(symbols, Object.fromEntries(resolved));
 }

@@ -24,4 +24,7 @@ export function installLibrary(fs: FileSystem, library: Uint8Array, index: Libra
     fs.writeFile(path, library.subarray(offset, offset + bytes), { canOwn: true });
     offset += bytes;
   }
+  // Without system time zones `zoneinfo` fails, and dateutil unpacks all of its own at every start.
+  fs.mkdirTree('/usr/share');
+  fs.symlink('/lib/python3.13/site-packages/pytz/zoneinfo', '/usr/share/zoneinfo');
 }

@@ -17,7 +17,8 @@ def error_outcome(error: BaseException) -> Outcome:
 
     frames = [frame for frame in report.stack if frame.filename == FILENAME]
     parts = [*StackSummary(frames[-MAX_FRAMES:]).format(), *report.format_exception_only()]
-    outcome: Outcome = {"kind": "error", "text": "".join(map(_shortened, parts)).strip()}
+    text = "".join(map(_shortened, parts)).rstrip()
+    outcome: Outcome = {"kind": "error", "text": text}
 
     if isinstance(error, SyntaxError) and error.filename == FILENAME and error.lineno:
         outcome["line"] = error.lineno
