@@ -29,6 +29,9 @@ export const SCRIPT_FILE = 'script.js';
 /** The WebAssembly of the `sql` and `parquet` parts. */
 export const MODULE_FILE = 'module.wasm';
 
+/** What a phone's web view loads. */
+export const PHONE_PAGE = 'index.html';
+
 export function fileNamed(name: string, files: readonly EngineFile[]): EngineFile {
   const found = files.find((file) => file.name === name);
   if (!found) throw new Error(`The engine was built without ${name}.`);

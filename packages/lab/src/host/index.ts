@@ -1,0 +1,3 @@
+export * from './frame';
+export * from './hosted-engine';
+export * from './web-view';
