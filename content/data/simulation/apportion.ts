@@ -1,8 +1,14 @@
-import { cumsum, pairs, sum } from 'd3-array';
+import { cumsum, sum } from 'd3-array';
+import { required } from './required';
 
-/** Splits a whole number into whole parts, in proportion to `weights`, that add up to it exactly. */
-export function apportion(total: number, weights: readonly number[]): number[] {
-  const allWeight = sum(weights);
-  const bounds = Array.from(cumsum(weights), (weight) => Math.round((total * weight) / allWeight));
-  return pairs([0, ...bounds], (from, to) => to - from);
+/** Splits a whole number among items by weight, into whole parts that add up to it exactly. */
+export function apportion<T>(
+  total: number,
+  items: readonly T[],
+  weight: (item: T) => number,
+): [item: T, part: number][] {
+  const weights = items.map(weight);
+  const whole = sum(weights);
+  const bounds = cumsum(weights).map((running) => Math.round((total * running) / whole));
+  return items.map((item, i) => [item, required(bounds[i], 'a bound') - (bounds[i - 1] ?? 0)]);
 }

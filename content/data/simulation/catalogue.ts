@@ -14,7 +14,12 @@ const EDITIONS: Record<EditionName | 'plain', Edition> = {
   organic: { label: (name) => `Organic ${name}`, priceFactor: 1.3, tag: 'organic' },
   premium: { label: (name) => `Premium ${name}`, priceFactor: 1.45, tag: 'premium' },
   reserve: { label: (name) => `${name} Réserve`, priceFactor: 1.55, tag: 'premium' },
-  value: { label: (name) => `${name} Value Pack`, priceFactor: 1.8, packs: 2, tag: 'value-pack' },
+  family: {
+    label: (name) => `${name} Family Size`,
+    priceFactor: 1.8,
+    packs: 2,
+    tag: 'family-size',
+  },
   decaf: { label: (name) => `Decaf ${name}`, priceFactor: 1.05, tag: 'decaf' },
   eco: { label: (name) => `Eco ${name}`, priceFactor: 1.2, tag: 'eco' },
 };

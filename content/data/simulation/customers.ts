@@ -40,7 +40,6 @@ export function drawShoppers(seed: number, arrivals: readonly Arrival[]): Shoppe
     const ownChannel = referrer ? 'referral' : random.choose(UNREFERRED_CHANNELS);
     const segment = arrival.kind === 'bargain-hunter' ? 'single' : random.choose(SEGMENTS);
     shoppers.push({
-      ...arrival,
       referralDepth: referrer ? referrer.referralDepth + 1 : 0,
       customer: {
         id: shoppers.length + 1,
@@ -50,6 +49,7 @@ export function drawShoppers(seed: number, arrivals: readonly Arrival[]): Shoppe
         referrerId: referrer?.customer.id ?? null,
         ...drawIdentity(segment),
       },
+      ...arrival,
     });
   }
   return shoppers;

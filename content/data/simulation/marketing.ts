@@ -3,7 +3,6 @@ import { apportion } from './apportion';
 import { francs } from './money';
 import { randomStream } from './random';
 import { HUB_SHARES, HUBS } from './reference/cantons';
-import { required } from './required';
 import { daysBetween, FIRST_DAY, LAST_DAY, monthStart } from './time';
 import type { MarketingSpend } from './world';
 
@@ -15,14 +14,11 @@ const QUARTERLY_SPEND = [
 export function drawMarketingSpend(seed: number, scale: number): MarketingSpend[] {
   const random = randomStream(seed, 'marketing');
   const months = [...new Set(daysBetween(FIRST_DAY, LAST_DAY).map(monthStart))];
-  return QUARTERLY_SPEND.flatMap((total, quarter) => {
-    const cells = cross(months.slice(3 * quarter, 3 * quarter + 3), HUBS);
-    const weights = cells.map(([, hub]) => random.logNormal(HUB_SHARES[hub], 0.08));
-    const amounts = apportion(francs(total * scale), weights);
-    return cells.map(([month, hub], i) => ({
-      month,
-      hub,
-      amount: required(amounts[i], 'a share'),
-    }));
-  });
+  return QUARTERLY_SPEND.flatMap((total, quarter) =>
+    apportion(
+      francs(total * scale),
+      cross(months.slice(3 * quarter, 3 * quarter + 3), HUBS),
+      ([, hub]) => random.logNormal(HUB_SHARES[hub], 0.08),
+    ).map(([[month, hub], amount]) => ({ month, hub, amount })),
+  );
 }

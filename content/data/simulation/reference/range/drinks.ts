@@ -45,7 +45,7 @@ export const DRINKS: Department = {
       margin: 0.35,
       wasteRate: 0.004,
       brands: ['Firnbrünneli', 'Sourcelune', 'Moschtgrat'],
-      editions: ['premium', 'value'],
+      editions: ['premium', 'family'],
       shelves: [
         {
           name: 'Water & Sodas',

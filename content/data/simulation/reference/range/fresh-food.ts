@@ -6,7 +6,7 @@ export const FRESH_FOOD: Department = {
     {
       name: 'Produce',
       vatClass: 'reduced',
-      margin: 0.38,
+      margin: 0.39,
       wasteRate: 0.06,
       brands: ['Feldgüetli', 'Clos Rosselin'],
       hasUnbrandedGoods: true,
@@ -76,10 +76,10 @@ export const FRESH_FOOD: Department = {
     {
       name: 'Dairy',
       vatClass: 'reduced',
-      margin: 0.28,
+      margin: 0.29,
       wasteRate: 0.035,
       brands: ['Alpwiesli', 'Chüeligrat', 'Pralombe'],
-      editions: ['organic', 'value'],
+      editions: ['organic', 'family'],
       shelves: [
         {
           name: 'Milk & Eggs',
@@ -140,11 +140,11 @@ export const FRESH_FOOD: Department = {
     {
       name: 'Meat & Fish',
       vatClass: 'reduced',
-      margin: 0.31,
+      margin: 0.33,
       wasteRate: 0.045,
       brands: ['Rauchgrätli', 'Valdorsa', 'Lacustrel'],
       hasUnbrandedGoods: true,
-      editions: ['organic', 'premium', 'value'],
+      editions: ['organic', 'premium', 'family'],
       shelves: [
         {
           name: 'Meat',

@@ -9,7 +9,7 @@ export const HOME: Department = {
       margin: 0.33,
       wasteRate: 0.002,
       brands: ['Putzmurmeli', 'Nettacime'],
-      editions: ['eco', 'value'],
+      editions: ['eco', 'family'],
       shelves: [
         {
           name: 'Cleaning',
@@ -53,7 +53,7 @@ export const HOME: Department = {
       margin: 0.39,
       wasteRate: 0.002,
       brands: ['Seifegrat', 'Doucecime'],
-      editions: ['eco', 'value'],
+      editions: ['eco', 'family'],
       shelves: [
         {
           name: 'Bath & Body',

@@ -9,7 +9,7 @@ export const PANTRY: Department = {
       margin: 0.35,
       wasteRate: 0.005,
       brands: ['Nonna Ilvana', 'Chuchigrat', 'Mulinvetta'],
-      editions: ['organic', 'premium', 'value'],
+      editions: ['organic', 'premium', 'family'],
       shelves: [
         {
           name: 'Pasta',
@@ -87,7 +87,7 @@ export const PANTRY: Department = {
       margin: 0.36,
       wasteRate: 0.005,
       brands: ['Zmorgegrat', 'Aubecime'],
-      editions: ['organic', 'premium', 'value'],
+      editions: ['organic', 'premium', 'family'],
       shelves: [
         {
           name: 'Cereals',
@@ -131,7 +131,7 @@ export const PANTRY: Department = {
       margin: 0.38,
       wasteRate: 0.008,
       brands: ['Firnzauber', 'Cacaudine', 'Knusperhorn'],
-      editions: ['organic', 'premium', 'value'],
+      editions: ['organic', 'premium', 'family'],
       shelves: [
         {
           name: 'Chocolate',

@@ -3,7 +3,7 @@ import type { VatClass } from '../../world';
 /** Name, pack weight in grams, typical price in francs, then tags of its own. */
 export type Item = readonly [name: string, weightG: number, francs: number, ...tags: string[]];
 
-export type EditionName = 'organic' | 'premium' | 'value' | 'reserve' | 'decaf' | 'eco';
+export type EditionName = 'organic' | 'premium' | 'family' | 'reserve' | 'decaf' | 'eco';
 
 /** A leaf category. */
 export interface Shelf {
