@@ -1,0 +1,122 @@
+import type { LabLanguage } from '@datacairn/core/check';
+import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
+import { useMemo, useState, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/src/i18n/use-format';
+import { classes } from '@/src/lib/classes';
+import { showToast } from '@/src/stores/toast.store';
+
+import CodeEditor, { type EditorHandle } from './CodeEditor';
+import type { TableOutline } from './codemirror/completion';
+import type { EditorEvent } from './codemirror/setup';
+import { StripButton } from './StripButton';
+
+const WEB_VIEW = {
+  useExpoDOMWebView: false,
+  scrollEnabled: false,
+  nestedScrollEnabled: true,
+  hideKeyboardAccessoryView: true,
+  keyboardDisplayRequiresUserAction: false,
+};
+
+interface CodePanelProps {
+  editorRef: RefObject<EditorHandle | null>;
+  language: LabLanguage;
+  tables: TableOutline[] | undefined;
+  code: string;
+  errorLine?: number;
+  onType: (code: string) => void;
+  onRun: (code: string) => void;
+  onCheck?: (code: string) => void;
+  className?: string;
+  /** Further buttons of the strip above the code. */
+  children?: ReactNode;
+}
+
+export function CodePanel({
+  editorRef,
+  language,
+  tables,
+  code,
+  errorLine,
+  onType,
+  onRun,
+  onCheck = onRun,
+  className,
+  children,
+}: CodePanelProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [seenEdit, setSeenEdit] = useState(0);
+  const languageName = t(`editor.language.${language}`);
+  // Names only: on phones, every render sends the props to the web view.
+  const outlines = useMemo(
+    () =>
+      (tables ?? []).map((table) => ({
+        name: table.name,
+        columns: table.columns.map(({ name, type }) => ({ name, type })),
+      })),
+    [tables],
+  );
+
+  function handle(event: EditorEvent, edit: number): void {
+    setSeenEdit(edit);
+    if (event.kind === 'too-long') {
+      showToast(t('editor.tooLong', { limit: format.number(MAX_CODE_LENGTH) }), 'warning');
+      return;
+    }
+    const handlers = { typed: onType, run: onRun, check: onCheck };
+    handlers[event.kind](event.code);
+  }
+
+  return (
+    <View
+      className={classes(
+        'overflow-hidden rounded-panel border border-editor-line bg-editor web:focus-within:border-accent',
+        className,
+      )}
+    >
+      <View className="flex-row items-center bg-editor-raised pe-1 ps-4">
+        <Text variant="eyebrow" language="en" className="me-auto text-syntax-string">
+          {languageName}
+        </Text>
+        <StripButton
+          iconOnly
+          icon="corner-up-left"
+          label={t('editor.undo')}
+          onPress={() => editorRef.current?.undo?.()}
+        />
+        <StripButton
+          iconOnly
+          icon="corner-up-right"
+          label={t('editor.redo')}
+          onPress={() => editorRef.current?.redo?.()}
+        />
+        {children}
+      </View>
+      <View className="flex-1">
+        <CodeEditor
+          ref={editorRef}
+          dom={WEB_VIEW}
+          code={code}
+          seenEdit={seenEdit}
+          language={language}
+          tables={outlines}
+          errorLine={errorLine}
+          onEvent={handle}
+          labels={{
+            editor: t('editor.label', { language: languageName }),
+            placeholder: t(`editor.placeholder.${language}`),
+            completions: t('editor.completions'),
+            symbols: t('editor.symbols'),
+            indent: t('editor.indent'),
+            outdent: t('editor.outdent'),
+          }}
+        />
+      </View>
+    </View>
+  );
+}

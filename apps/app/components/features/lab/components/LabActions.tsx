@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinnedBar } from '@/components/layout/PinnedBar';
+import { Button } from '@/components/ui/Button';
+import { RunButton } from '@/components/workbench/RunButton';
+import { Shortcuts } from '@/components/workbench/Shortcuts';
+import { useIsWide } from '@/src/hooks/use-breakpoint';
+
+import type { LabSession } from '../hooks/use-lab';
+
+export function LabActions({ session }: { session: LabSession }): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { runner, code, isPassed } = session;
+  // Three buttons with icons are too much for a phone's width.
+  const withIcons = isWide || !isPassed;
+  const width = isWide ? 'min-w-36' : 'min-w-[28%] grow px-3';
+
+  return (
+    <PinnedBar className="flex-wrap gap-2 py-2 lg:gap-3 lg:py-3">
+      {isWide && <Shortcuts withCheck />}
+      <RunButton
+        runner={runner}
+        variant="secondary"
+        withIcon={withIcons}
+        className={width}
+        onRun={() => session.run(code)}
+      />
+      <Button
+        size="small"
+        variant={isPassed ? 'secondary' : 'primary'}
+        icon={withIcons ? 'check' : undefined}
+        label={t('lab.check')}
+        disabled={!runner.canRun}
+        className={width}
+        onPress={() => session.check(code)}
+      />
+      {isPassed && (
+        <Button
+          size="small"
+          trailingIcon={withIcons ? 'arrow-right' : undefined}
+          label={t('common.continue')}
+          className={width}
+          onPress={session.onContinue}
+        />
+      )}
+    </PinnedBar>
+  );
+}

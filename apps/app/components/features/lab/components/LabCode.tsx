@@ -1,0 +1,57 @@
+import { useState, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EditorHandle } from '@/components/editor/CodeEditor';
+import { CodePanel } from '@/components/editor/CodePanel';
+import { StripButton } from '@/components/editor/StripButton';
+import { errorLineOf } from '@/components/workbench/use-runner';
+import { useDataset } from '@/src/queries/dataset';
+
+import type { LabSession } from '../hooks/use-lab';
+
+interface LabCodeProps {
+  session: LabSession;
+  editorRef: RefObject<EditorHandle | null>;
+}
+
+export function LabCode({ session, editorRef }: LabCodeProps): ReactNode {
+  const { t } = useTranslation();
+  const { lab, code, setCode } = session;
+  const tables = useDataset(session.dataset).data?.tables;
+  const [beforeReset, setBeforeReset] = useState(lab.starter_code);
+  const canUndoReset = code === lab.starter_code && beforeReset !== code;
+
+  function reset(): void {
+    setBeforeReset(code);
+    setCode(lab.starter_code);
+  }
+
+  return (
+    <CodePanel
+      className="flex-1"
+      editorRef={editorRef}
+      language={lab.language}
+      tables={tables}
+      code={code}
+      errorLine={errorLineOf(session.runner.report, code)}
+      onType={setCode}
+      onRun={session.run}
+      onCheck={session.check}
+    >
+      {canUndoReset ? (
+        <StripButton
+          icon="rotate-cw"
+          label={t('lab.undoReset')}
+          onPress={() => setCode(beforeReset)}
+        />
+      ) : (
+        <StripButton
+          icon="rotate-ccw"
+          label={t('lab.reset')}
+          aria-label={t('lab.resetLabel')}
+          onPress={reset}
+        />
+      )}
+    </CodePanel>
+  );
+}

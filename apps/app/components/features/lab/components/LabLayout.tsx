@@ -1,0 +1,93 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { EditorHandle } from '@/components/editor/CodeEditor';
+import { Column } from '@/components/layout/Column';
+import { Segments } from '@/components/ui/Segments';
+import { EngineNotice } from '@/components/workbench/EngineNotice';
+import { ScrollPane } from '@/components/workbench/ScrollPane';
+import { useIsWide } from '@/src/hooks/use-breakpoint';
+
+import { PANES, useLab } from '../hooks/use-lab';
+import type { LabWork } from '../types';
+import { LabActions } from './LabActions';
+import { LabCode } from './LabCode';
+import { LabResult } from './LabResult';
+import { LabTables } from './LabTables';
+import { Task, TaskReminder } from './Task';
+
+/** With less height than this, as above an open keyboard, the editor needs all of it. */
+const ROOM_FOR_REMINDER = 520;
+
+/** Out of sight but still laid out: a phone would discard a hidden web view, and its undo steps. */
+function KeptPane({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View
+      aria-hidden={!isShown}
+      className={
+        isShown ? 'flex-1' : 'pointer-events-none absolute inset-0 opacity-0 web:invisible'
+      }
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Four segments on a phone; when wide, task and tables beside the editor and its result. */
+export function LabLayout(work: LabWork): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const editor = useRef<EditorHandle>(null);
+  const session = useLab(work, editor);
+  const [height, setHeight] = useState(0);
+  const pane = isWide ? undefined : session.pane;
+
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Column className="flex-1 flex-row gap-6">
+        {isWide && (
+          <View className="w-2/5">
+            <ScrollPane label={t('lab.pane.task')} contentContainerClassName="gap-8 pb-6 pe-2 pt-2">
+              <Task session={session} />
+              <LabTables session={session} />
+            </ScrollPane>
+          </View>
+        )}
+        <View className="flex-1 gap-3 pb-3 pt-1">
+          {pane && (
+            <Segments
+              label={t('lab.panes')}
+              options={PANES.map((value) => ({ value, label: t(`lab.pane.${value}`) }))}
+              value={pane}
+              onChange={session.show}
+            />
+          )}
+          <EngineNotice runner={session.runner} />
+          {pane === 'task' && (
+            <ScrollPane label={t('lab.pane.task')} contentContainerClassName="py-2">
+              <Task session={session} />
+            </ScrollPane>
+          )}
+          {pane && (
+            <KeptPane isShown={pane === 'tables'}>
+              <ScrollPane label={t('lab.pane.tables')}>
+                <LabTables session={session} />
+              </ScrollPane>
+            </KeptPane>
+          )}
+          {pane === 'code' && height >= ROOM_FOR_REMINDER && <TaskReminder lab={work.lab} />}
+          <KeptPane isShown={isWide || pane === 'code'}>
+            <LabCode session={session} editorRef={editor} />
+          </KeptPane>
+          {(isWide || pane === 'result') && (
+            <View className="flex-[1.2]">
+              <LabResult session={session} />
+            </View>
+          )}
+        </View>
+      </Column>
+      <LabActions session={session} />
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { expectedOf } from '@datacairn/core/content';
+import { useCallback, useEffect, useEffectEvent, useState, type RefObject } from 'react';
+
+import type { EditorHandle } from '@/components/editor/CodeEditor';
+import { useRunner, type Runner, type RunReport } from '@/components/workbench/use-runner';
+import { useIsWide } from '@/src/hooks/use-breakpoint';
+import { haptic } from '@/src/lib/haptics';
+
+import { helpUsed, isFailedCheck } from '../attempt';
+import type { LabWork } from '../types';
+
+export const PANES = ['task', 'code', 'tables', 'result'] as const;
+export type Pane = (typeof PANES)[number];
+
+export interface LabSession extends LabWork {
+  runner: Runner;
+  isPassed: boolean;
+  /** The one pane that a phone shows. */
+  pane: Pane;
+  show: (pane: Pane) => void;
+  run: (code: string) => void;
+  check: (code: string) => void;
+  insert: (name: string) => void;
+}
+
+export function useLab(work: LabWork, editor: RefObject<EditorHandle | null>): LabSession {
+  const { lab, attempt } = work;
+  const isWide = useIsWide();
+  const runner = useRunner(lab.language, work.dataset);
+  const [pane, setPane] = useState<Pane>('task');
+  const [checked, setChecked] = useState<RunReport>();
+  const [passedNow, setPassedNow] = useState(false);
+
+  // Effects, so that a hint opened while a Check was running still counts.
+  const countFailure = useEffectEvent(() =>
+    work.setAttempt({ ...attempt, failedChecks: attempt.failedChecks + 1 }),
+  );
+  const recordPass = useEffectEvent(() => work.onPassed(helpUsed(attempt)));
+  useEffect(() => {
+    if (checked?.verdict && isFailedCheck(checked.verdict)) countFailure();
+  }, [checked]);
+  useEffect(() => {
+    if (passedNow) recordPass();
+  }, [passedNow]);
+
+  function show(next: Pane): void {
+    if (!isWide && next !== 'code') editor.current?.leave?.();
+    setPane(next);
+  }
+
+  function run(code: string): void {
+    show('result');
+    void runner.run(code);
+  }
+
+  async function check(code: string): Promise<void> {
+    show('result');
+    const report = await runner.check(code, expectedOf(lab));
+    if (!report) return;
+    const isCorrect = report.verdict?.kind === 'correct';
+    haptic(isCorrect ? 'success' : 'error');
+    setChecked(report);
+    if (isCorrect) setPassedNow(true);
+  }
+
+  const insert = useCallback(
+    (name: string) => {
+      setPane('code');
+      editor.current?.insert?.(name);
+    },
+    [editor],
+  );
+
+  const isPassed = passedNow || work.passedBefore;
+  return { ...work, runner, isPassed, pane, show, run, check: (code) => void check(code), insert };
+}
