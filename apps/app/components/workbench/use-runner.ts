@@ -85,11 +85,12 @@ export function useRunner(language: LabLanguage, dataset: DatasetVersion): Runne
     }
   }
 
+  const canRun = engine.state.kind !== 'needs-connection' && engine.state.kind !== 'failed';
   return {
     engine,
-    canRun: engine.state.kind !== 'needs-connection' && engine.state.kind !== 'failed',
+    canRun,
     isSlow,
-    report: report?.language === language ? report : undefined,
+    report: canRun && report?.language === language ? report : undefined,
     run: (code) => perform(code, runOnce),
     check: (code, expected) => perform(code, (runAnswer) => checkAnswer(expected, runAnswer)),
     stop,

@@ -86,7 +86,7 @@ function sidewaysBars(data: ChartData, width: number): Scene {
   const barsTop = above ? NAME_HEIGHT : 0;
   const barsHeight = data.series.length * (thickness + 2) - 2;
   const step = barsTop + barsHeight + GROUP_GAP;
-  const height = data.categories.length * step - GROUP_GAP;
+  const height = Math.max(0, data.categories.length * step - GROUP_GAP);
   const valuesWidth = widestText(allPoints(data).map(({ y }) => shortNumber(y))) + LABEL_GAP;
   const x = scaleLinear(domainFromZero(data), [above ? 0 : namesWidth, width - valuesWidth]);
 

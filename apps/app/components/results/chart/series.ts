@@ -36,11 +36,18 @@ function cellLabel(cell: Cell = null): string {
   return clipText(formatCell(cell) ?? 'NULL', MAX_LABEL_CHARS).replace(/ 00:00:00$/, '');
 }
 
+/** An axis can find no ticks for numbers at the very ends of what a double holds. */
+export function plottable(cell: Cell): number | undefined {
+  const value = cellNumber(cell);
+  if (value === undefined || Math.abs(value) > 1e100) return undefined;
+  return Math.abs(value) < 1e-100 ? 0 : value;
+}
+
 export function chartData({ columns, rows }: ResultTable, plan: ChartPlan): ChartData {
   const named = plan.y.flatMap((column) =>
     rows.flatMap((row) => {
-      const y = cellNumber(row[column] ?? null);
-      if (y === undefined || !Number.isFinite(y)) return [];
+      const y = plottable(row[column] ?? null);
+      if (y === undefined) return [];
       const x = row[plan.x] ?? null;
       const name = [
         ...(plan.series === undefined ? [] : [cellLabel(row[plan.series])]),

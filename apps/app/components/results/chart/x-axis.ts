@@ -1,10 +1,10 @@
-import { cellNumber, cellType, formatCell, type Cell } from '@datacairn/core/check';
+import { cellType, formatCell, type Cell } from '@datacairn/core/check';
 import { extent, max, sort } from 'd3-array';
 import { scaleLinear, scalePoint, scaleUtc } from 'd3-scale';
 
 import { isSequence } from './plan';
 import { fitText, shortenDates, shortNumber } from './scene';
-import type { Point } from './series';
+import { plottable, type Point } from './series';
 
 export interface XAxis {
   /** No finite number for a point that has no place on the axis. */
@@ -24,13 +24,13 @@ function timeOf(cell: Cell): number {
 }
 
 function numberAxis(points: Point[], span: Span, tickCount: number): XAxis {
-  const values = points.flatMap(({ x }) => cellNumber(x) ?? []).filter(Number.isFinite);
+  const values = points.flatMap(({ x }) => plottable(x) ?? []);
   const [low = 0, high = 0] = extent(values);
   const scale = scaleLinear([low, high], span);
   const wholeOnly = values.every(Number.isInteger);
   const ticks = scale.ticks(tickCount).filter((tick) => !wholeOnly || Number.isInteger(tick));
   return {
-    place: ({ x }) => scale(cellNumber(x) ?? NaN),
+    place: ({ x }) => scale(plottable(x) ?? NaN),
     tickTexts: ticks.map((tick) => shortNumber(tick, max(ticks, Math.abs), 8)),
     tickPlaces: ticks.map(scale),
   };

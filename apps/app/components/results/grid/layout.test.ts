@@ -1,0 +1,39 @@
+import { describe, expect, it } from 'vitest';
+
+import { columnsNear, layOutGrid } from './layout';
+
+describe('layOutGrid', () => {
+  it('stretches a narrow result to the space given, and lines numbers up on the point', () => {
+    const table = {
+      columns: ['name', 'price'],
+      rows: [
+        ['Milk', { num: '1.80' }],
+        ['Kale', null],
+      ],
+    };
+    const layout = layOutGrid(table, 600, 1);
+    expect(layout.width).toBe(600);
+    expect(layout.columns).toMatchObject([
+      { isNumeric: false },
+      { isNumeric: true, fractionChars: 3 },
+    ]);
+  });
+
+  it('keeps room for every character when text is twice as large', () => {
+    const table = { columns: ['at'], rows: [[{ date: '2025-03-30 02:30:00' }]] };
+    expect(layOutGrid(table, 100, 2)).toMatchObject({ rowHeight: 72, columns: [{ chars: 19 }] });
+  });
+
+  it('draws a part of 50 columns, but always all that are on screen', () => {
+    const columns = Array.from({ length: 50 }, (_, index) => `column_${index}`);
+    const layout = layOutGrid({ columns, rows: [] }, 350, 1);
+    for (let scroll = 0; scroll < layout.width; scroll += 37) {
+      const drawn = columnsNear(layout, Math.round(scroll / 350), 350);
+      const onScreen = layout.columns.filter(
+        ({ left, width }) => left + width > scroll && left < scroll + 350,
+      );
+      expect(drawn).toEqual(expect.arrayContaining(onScreen));
+      expect(drawn.length).toBeLessThan(15);
+    }
+  });
+});
