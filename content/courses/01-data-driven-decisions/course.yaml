@@ -10,3 +10,7 @@ outcomes:
   - Recommend a decision and say what the data cannot tell
 lessons:
   - ask-a-table
+  - rows-to-a-number
+  - compared-with-what
+  - averages-mislead
+  - evidence-to-decision

@@ -8,7 +8,7 @@ import type { Trial, TrialResult } from './trial';
 
 /** All whose change could change a trial's result. */
 const ENGINE_SOURCES = [
-  '../packages/lab/src',
+  ...['sql', 'python', 'entries', 'engine', 'worker'].map((part) => `../packages/lab/src/${part}`),
   '../packages/core/src/repair',
   'tools/fairness',
   'tools/trials',
