@@ -8,7 +8,10 @@ const labCaseSchema = z.object({
   language: labLanguageSchema,
   /** SQL that creates and fills the tables. */
   data: z.string(),
-  twin: z.string().nullish(),
+  twin: z
+    .string()
+    .nullish()
+    .transform((script) => (script?.trim() ? script : undefined)),
   solution: z.string(),
   orderMatters: z.boolean(),
   floatTol: z.number().nonnegative().nullish(),

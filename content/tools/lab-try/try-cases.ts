@@ -14,6 +14,7 @@ import {
   type Verdict,
 } from '@datacairn/core/check';
 import { explainError } from '@datacairn/core/error-help';
+import type { Dataset } from '@datacairn/lab';
 import type { NodeEngine } from '@datacairn/lab/node';
 
 import { english } from '../english';
@@ -38,12 +39,14 @@ const NO_GRID: Grid = { columns: [], cells: [] };
 
 /** One report for each line that is not blank, in order. A faulty line stops no other. */
 export async function* tryCases(engine: NodeEngine, jsonLines: string): AsyncGenerator<CaseReport> {
+  const loadDataset = datasetLoader(engine);
   for (const [index, line] of jsonLines.split(/\r\n?|\n/).entries()) {
     if (!line.trim()) continue;
     let json: unknown;
     try {
       json = JSON.parse(line.trim());
-      yield await tryCase(engine, parseLabCase(json));
+      const labCase = parseLabCase(json);
+      yield await tryCase(engine, labCase, await loadDataset(labCase));
     } catch (error) {
       const cause = error instanceof Error ? error.message : String(error);
       const message = `Line ${String(index + 1)}: ${cause}`;
@@ -52,10 +55,23 @@ export async function* tryCases(engine: NodeEngine, jsonLines: string): AsyncGen
   }
 }
 
-async function tryCase(engine: NodeEngine, labCase: LabCase): Promise<CaseReport> {
-  const { id, language, solution, answer } = labCase;
-  const twin = labCase.twin?.trim() ? labCase.twin : undefined;
-  const dataset = await engine.datasetFromSql(labCase.data, twin);
+/** Neighbouring cases with the same scripts share one dataset. */
+function datasetLoader(engine: NodeEngine): (labCase: LabCase) => Promise<Dataset> {
+  let last: (Pick<LabCase, 'data' | 'twin'> & { dataset: Promise<Dataset> }) | undefined;
+  return ({ data, twin }) => {
+    if (last?.data !== data || last.twin !== twin) {
+      last = { data, twin, dataset: engine.datasetFromSql(data, twin) };
+    }
+    return last.dataset;
+  };
+}
+
+async function tryCase(
+  engine: NodeEngine,
+  labCase: LabCase,
+  dataset: Dataset,
+): Promise<CaseReport> {
+  const { id, language, twin, solution, answer } = labCase;
   const run = (code: string, variant: DataVariant): Promise<RunOutcome> =>
     engine.run({ language, dataset, code, variant });
 

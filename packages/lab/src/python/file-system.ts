@@ -26,6 +26,7 @@ export function saveFiles(fs: FileSystem): () => boolean {
       before?.parent === node.parent &&
       before.name === node.name &&
       before.mode === node.mode &&
+      before.contents === node.contents &&
       (!fs.isFile(node.mode) || before.mtime === node.mtime)
     );
   }

@@ -12,6 +12,7 @@ import { setTimeZoneToUtc } from './time-zone';
 interface Harness {
   add_table: (name: string, data: SourceColumn[], twin: SourceColumn[]) => void;
   drop_tables: () => void;
+  warm_up: () => void;
   run: (requestJson: string) => string;
 }
 
@@ -28,6 +29,7 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
   const {
     add_table: addTable,
     drop_tables: dropTables,
+    warm_up: exercisePandas,
     run: runInHarness,
   } = interpreter.pyodide.pyimport('_harness') as Harness;
   const restoreFiles = saveFiles(interpreter.pyodide.FS);
@@ -40,6 +42,12 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
     restoreHeap = undefined;
     dropTables();
     unloaded = tables;
+  }
+
+  function warmUp(): void {
+    restoreHeap?.();
+    exercisePandas();
+    restoreHeap = saveHeap(interpreter);
   }
 
   function prepareHeapFor(code: string): void {
@@ -65,7 +73,7 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
     return JSON.parse(answer) as RunOutcome;
   }
 
-  return { load, run };
+  return { load, warmUp, run };
 }
 
 function tablesNamedIn(code: string, tables: readonly ArrowTable[]): readonly ArrowTable[] {

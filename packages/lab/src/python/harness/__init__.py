@@ -8,8 +8,9 @@ gc.disable()
 from .execute import run
 from .sandbox import seal
 from .tables import add_table, drop_tables
+from .warming import warm_up
 
-__all__ = ["add_table", "drop_tables", "run"]
+__all__ = ["add_table", "drop_tables", "run", "warm_up"]
 
 seal()
 gc.freeze()
