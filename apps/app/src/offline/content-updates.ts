@@ -4,6 +4,7 @@ import { replyFileName } from '@/src/queries/cached-query';
 import { catalogueQuery } from '@/src/queries/catalogue';
 import { queryClient } from '@/src/queries/client';
 import { courseQuery, COURSES_KEY } from '@/src/queries/course';
+import { DECKS_KEY } from '@/src/queries/deck';
 import { ignoreFailure } from '@/src/services/failure';
 import { labFiles } from '@/src/storage/lab-files';
 import { currentStorage } from '@/src/storage/places';
@@ -29,6 +30,7 @@ async function updateKeptCourse(kept: KeptCourse, catalogue: Catalogue): Promise
 
 async function updateContent(catalogue: Catalogue): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: COURSES_KEY }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey: DECKS_KEY }, { cancelRefetch: false });
   for (const kept of await keptCourses()) {
     await updateKeptCourse(kept, catalogue).catch(ignoreFailure);
   }

@@ -2,7 +2,6 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { persistQueries } from '@/src/queries/cached-query';
 import { setEntitlementSource, type EntitlementSource } from '@/src/queries/entitlement';
-import { ignoreFailure } from '@/src/services/failure';
 import { setApiUrl } from '@/src/services/http';
 import { useConnectionStore } from '@/src/stores/connection.store';
 import { clock } from '@/src/sync/clock';
@@ -10,7 +9,6 @@ import { currentAccount, restoreSession, watchSession } from '@/src/sync/session
 import { watchConnection } from './connection';
 import { watchContent } from './content-updates';
 import { abortDownloadsOnSignOut } from './course-download';
-import { removeOldEngines } from './free-space';
 
 interface DataLayerOptions {
   /** Ends in /api. */
@@ -49,6 +47,5 @@ export function startDataLayer({ apiUrl, billing }: DataLayerOptions): () => voi
     watchConnection(apiUrl),
   ];
   void clock.restore().then(restoreSession);
-  removeOldEngines().catch(ignoreFailure);
   return () => stops.forEach((stop) => stop());
 }

@@ -24,7 +24,7 @@ export interface SpaceUsed {
   keptCourseIds: string[];
 }
 
-export function engineFileNames(): string[] {
+function engineFileNames(): string[] {
   return engineDownloads(labLanguageSchema.options).map((file) => file.sha256);
 }
 

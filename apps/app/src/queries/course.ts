@@ -12,7 +12,7 @@ import { entitlementQuery } from './entitlement';
 
 export const COURSES_KEY = ['course'] as const;
 
-function isCurrent(course: Course): boolean {
+export function isCurrent(course: Pick<Course, 'id' | 'content_version'>): boolean {
   const listed = queryClient.getQueryData(catalogueQuery.queryKey)?.courses;
   return listed?.find(({ id }) => id === course.id)?.content_version === course.content_version;
 }

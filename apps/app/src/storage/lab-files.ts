@@ -2,8 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { download } from '@/src/services/http';
 import { cacheFolder } from './large-store';
-import { LAB_FILES_FOLDER } from './places';
-import { VerifiedFiles } from './verified-files';
+import { LAB_FILES_FOLDER, VerifiedFiles } from './verified-files';
 
 export const labFolder = cacheFolder(LAB_FILES_FOLDER);
 

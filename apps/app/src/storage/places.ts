@@ -4,8 +4,7 @@ import { cacheFolder } from './large-store';
 import { smallStore } from './small-store';
 import type { Folder, JsonStore } from './types';
 
-/** Parquet and engine files, each named by its SHA-256 and shared by all who use the device. */
-export const LAB_FILES_FOLDER = 'files';
+export { LAB_FILES_FOLDER } from './verified-files';
 
 export const deviceStore = smallStore('device');
 

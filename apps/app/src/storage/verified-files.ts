@@ -2,6 +2,9 @@ import { Failure } from '@/src/services/failure';
 import type { DownloadOptions } from '@/src/services/http';
 import type { Bytes, Folder } from './types';
 
+/** Parquet and engine files, each named by its SHA-256 and shared by all who use the device. */
+export const LAB_FILES_FOLDER = 'files';
+
 /** Leaves some of a browser's six connections free for the API. */
 const PARALLEL_DOWNLOADS = 3;
 

@@ -1,6 +1,5 @@
 import { clampTime } from '@datacairn/core/progress';
-import { clampActivity, type Change } from '@datacairn/core/sync';
-import { CLOCK_TOLERANCE_MS } from './server-clock';
+import { clampActivity, CLOCK_TOLERANCE_MS, type Change } from '@datacairn/core/sync';
 import type { Work } from './work';
 
 function stampOf(change: Change): number {

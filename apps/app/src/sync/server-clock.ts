@@ -5,9 +5,6 @@ import type { JsonStore } from '@/src/storage/types';
 
 const OFFSET = 'clock-offset';
 
-/** A smaller difference is the network's delay rather than the clock's error. */
-export const CLOCK_TOLERANCE_MS = 1000;
-
 /** The device's clock, corrected by its last known distance from the server's. */
 export class ServerClock {
   private offset = 0;
@@ -25,15 +22,9 @@ export class ServerClock {
     this.offset = (await this.store.read(OFFSET, z.int())) ?? 0;
   }
 
-  /** Makes the call and sets the clock by its reply. */
-  async setBy<Reply extends { server_now: string }>(call: () => Promise<Reply>): Promise<Reply> {
-    const sentAt = this.deviceNow();
-    const reply = await call();
-    const offset = clockOffset(reply.server_now, sentAt, this.deviceNow());
-    if (Math.abs(offset - this.offset) > CLOCK_TOLERANCE_MS) {
-      this.offset = offset;
-      await this.store.write(OFFSET, offset).catch(ignoreFailure);
-    }
-    return reply;
+  async correct(serverNow: string): Promise<void> {
+    const known = this.offset;
+    this.offset = clockOffset(serverNow, this.deviceNow(), known);
+    if (this.offset !== known) await this.store.write(OFFSET, this.offset).catch(ignoreFailure);
   }
 }

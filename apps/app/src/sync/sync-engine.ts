@@ -4,7 +4,6 @@ import {
   nextBatch,
   toPushRequest,
   type Change,
-  type Changes,
   type PullReply,
   type PushReply,
   type PushRequest,
@@ -17,7 +16,7 @@ import { bringToPresent, byStamp, isFromFuture } from './future-stamps';
 import { Queue } from './queue';
 import { createSerial } from './serial';
 import type { ServerClock } from './server-clock';
-import { asChanges, NO_WORK, withOwnChanges, withServerChanges, type Work } from './work';
+import { asChanges, isEmpty, NO_WORK, withOwnChanges, withServerChanges, type Work } from './work';
 
 const SNAPSHOT = 'confirmed';
 const SNAPSHOT_VERSION = 1;
@@ -88,7 +87,7 @@ export class SyncEngine {
       await this.queue.save();
       if (await this.queue.load()) this.showAll();
       await this.pull();
-      this.mendFutureStamps();
+      await this.mendFutureStamps();
       await this.pushQueue();
     });
   }
@@ -98,30 +97,36 @@ export class SyncEngine {
     return this.inTurn(() => this.queue.save());
   }
 
+  /** Nothing shows until the last page is in, since only then is it saved. */
   private async pull(): Promise<void> {
-    const { clock, transport } = this.tools;
-    const before = this.cursor;
-    let news = false;
-    let reply: PullReply;
+    const pages: PullReply[] = [];
+    let page: PullReply | undefined;
     do {
-      reply = await clock.setBy(() => transport.pull(this.cursor));
-      news = this.confirm(reply) || news;
-      this.cursor = reply.cursor;
-      if (news || before === undefined) this.showAll();
-    } while (reply.more);
-    if (news || before === undefined) await this.saveSnapshot();
+      page = await this.tools.transport.pull(page?.cursor ?? this.cursor);
+      pages.push(page);
+    } while (page.more);
+    await this.tools.clock.correct(page.server_now);
+
+    const isFirst = this.cursor === undefined;
+    this.cursor = page.cursor;
+    if (!isFirst && pages.every(isEmpty)) return;
+    this.confirmed = pages.reduce(withServerChanges, this.confirmed);
+    this.showAll();
+    await this.saveSnapshot();
   }
 
-  private mendFutureStamps(): void {
+  private async mendFutureStamps(): Promise<void> {
     const now = this.tools.clock.now();
     const early = this.queue.all().filter((entry) => isFromFuture(entry.change, now));
+    if (early.length === 0) return;
     let work = this.confirmed;
     for (const entry of early.sort(byStamp)) {
       const change = bringToPresent(entry.change, work, now);
       this.queue.replace([entry], change);
       work = withOwnChanges(work, [change]);
     }
-    if (early.length > 0) this.showAll();
+    this.showAll();
+    await this.queue.save();
   }
 
   private async pushQueue(): Promise<void> {
@@ -155,15 +160,11 @@ export class SyncEngine {
 
   /** Rejected entries leave the queue too: the server will never take them. */
   private async push(batch: readonly QueueEntry[]): Promise<void> {
-    this.confirm(await this.tools.transport.push(toPushRequest(batch)));
+    const reply = await this.tools.transport.push(toPushRequest(batch));
+    this.confirmed = withServerChanges(this.confirmed, reply);
     await this.saveSnapshot();
     await this.queue.remove(batch);
     this.showAll();
-  }
-
-  private confirm(changes: Changes): boolean {
-    this.confirmed = withServerChanges(this.confirmed, changes);
-    return changes.items.length + changes.activity.length + changes.snippets.length > 0;
   }
 
   /** With storage full the older snapshot stays, and its cursor brings the rest back. */

@@ -66,3 +66,7 @@ export function asChanges(work: Work): Changes {
     snippets: Object.values(work.snippets),
   };
 }
+
+export function isEmpty({ items, activity, snippets }: Changes): boolean {
+  return items.length + activity.length + snippets.length === 0;
+}
