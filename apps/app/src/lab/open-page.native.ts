@@ -5,7 +5,7 @@ import { createRef } from 'react';
 import type { WebView } from 'react-native-webview';
 import { ENGINE_MANIFEST } from '@/generated/engine-manifest';
 import { directoryOf } from '@/src/storage/folder.native';
-import { LAB_FILES_FOLDER } from '@/src/storage/places';
+import { LAB_FILES_FOLDER } from '@/src/storage/verified-files';
 import { unpackEngines } from './unpack-engines.native';
 import { useWebViewStore, type MountedPage } from './web-view.store';
 
