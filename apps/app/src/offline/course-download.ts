@@ -2,7 +2,7 @@ import type { Course } from '@datacairn/core/api';
 import { storeReply } from '@/src/queries/cached-query';
 import { courseQuery } from '@/src/queries/course';
 import { datasetQuery } from '@/src/queries/dataset';
-import { failureCode, ignoreFailure } from '@/src/services/failure';
+import { ignoreFailure } from '@/src/services/failure';
 import { labFiles } from '@/src/storage/lab-files';
 import { setDownload, useDownloadsStore } from '@/src/stores/downloads.store';
 import { useSessionStore } from '@/src/stores/session.store';
@@ -35,8 +35,7 @@ export async function downloadCourse(course: Course): Promise<void> {
     setDownload(course.id, undefined);
   } catch (error) {
     await refreshSpace();
-    const failed = { state: 'failed', code: failureCode(error) } as const;
-    setDownload(course.id, controller.signal.aborted ? undefined : failed);
+    setDownload(course.id, controller.signal.aborted ? undefined : { state: 'failed', error });
     ignoreFailure(error);
   }
 }

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useErrorMessage } from '@/src/hooks/use-error-message';
 import { useFormat } from '@/src/i18n/use-format';
 import { cancelDownload, downloadCourse } from '@/src/offline/course-download';
 import { useCourseSpace } from '@/src/offline/space';
@@ -17,6 +18,7 @@ import { RunningDownload } from './components/RunningDownload';
 export function DownloadCourse({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const describe = useErrorMessage();
   const online = useOnline();
   const download = useDownloadsStore((downloads) => downloads[course.id]);
   const { data: space } = useCourseSpace(course);
@@ -51,11 +53,7 @@ export function DownloadCourse({ course }: { course: Course }): ReactNode {
   return (
     <Card>
       {download ? (
-        <Notice
-          tone="warning"
-          title={t('download.failed')}
-          message={t(`errors.${download.code}`)}
-        />
+        <Notice tone="warning" title={t('download.failed')} message={describe(download.error)} />
       ) : (
         <Text variant="small" className="text-ink-muted">
           {online ? invitation : t('download.needsConnection')}

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { failureCode } from '@/src/services/failure';
+import { useErrorMessage } from '@/src/hooks/use-error-message';
 import { showToast } from '@/src/stores/toast.store';
 
 /** Removes downloads and says how that went. */
@@ -8,9 +8,10 @@ export function useRemoval<Target = void>(
   remove: (target: Target) => Promise<void>,
 ): UseMutationResult<void, Error, Target> {
   const { t } = useTranslation();
+  const describe = useErrorMessage();
   return useMutation({
     mutationFn: remove,
     onSuccess: () => showToast(t('storage.freed')),
-    onError: (error) => showToast(t(`errors.${failureCode(error)}`), 'danger'),
+    onError: (error) => showToast(describe(error), 'danger'),
   });
 }
