@@ -23,9 +23,7 @@ async function publishTable(
   twin: DuckDBConnection,
 ): Promise<DatasetTable> {
   const count = await full.runAndReadAll(`SELECT count(*) FROM "${table.name}"`);
-  const head = await full.runAndReadAll(
-    `SELECT COLUMNS(*)::VARCHAR FROM "${table.name}" LIMIT ${PREVIEW_ROWS}`,
-  );
+  const head = await full.runAndReadAll(`FROM "${table.name}" LIMIT ${PREVIEW_ROWS}`);
   return {
     name: table.name,
     description: table.description,

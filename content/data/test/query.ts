@@ -1,4 +1,5 @@
 import { DuckDBDecimalValue, type DuckDBConnection, type DuckDBValue } from '@duckdb/node-api';
+import { expect } from 'vitest';
 import { createTable, openDatabase } from '../database';
 import { DATASETS } from '../datasets';
 import { simulate } from '../simulation/simulate';
@@ -64,8 +65,16 @@ export async function figures<Name extends string = string>(sql: string, variant
 export async function differences(left: string, right: string, variant?: Variant) {
   const { size } = await figures(`SELECT count(*) AS size FROM (${left})`, variant);
   if (size === 0) throw new Error(`Expected rows from: ${left}`);
-  return query(
-    `((${left}) EXCEPT ALL (${right})) UNION ALL ((${right}) EXCEPT ALL (${left})) LIMIT 10`,
-    variant,
-  );
+  const only = (one: string, other: string) => `(FROM (${one}) EXCEPT ALL FROM (${other}))`;
+  return query(`${only(left, right)} UNION ALL ${only(right, left)} LIMIT 10`, variant);
+}
+
+/** A lab is only fair if its question has an answer on the data, and another one on the twin. */
+export async function expectOwnAnswerOnTwin(sql: string) {
+  const sorted = `SELECT * FROM (${sql}) ORDER BY ALL`;
+  const full = await query(sorted, 'full');
+  const twin = await query(sorted, 'twin');
+  expect(full).not.toEqual([]);
+  expect(twin).not.toEqual([]);
+  expect(twin).not.toEqual(full);
 }

@@ -1,28 +1,9 @@
 import { greatest, least, sort, sum } from 'd3-array';
-import { apportion } from '../../simulation/apportion';
 import { randomStream, type Random } from '../../simulation/random';
-import { dayOf, isoDate } from '../../simulation/time';
-import type { Centimes, Hub, World } from '../../simulation/world';
+import { required } from '../../simulation/required';
 import { defineTable } from '../../table';
 import { francsText } from '../francs-text';
-
-const ROW_GROUPS = 120;
-const BUNDLES = 48_000;
-const CUSTOMERS = 1_000_000;
-
-const LAYOUTS = ['random', 'by_date', 'by_customer'] as const;
-type Layout = (typeof LAYOUTS)[number];
-
-/** A run of like orders. Twelve million rows are modelled as bundles that layouts move whole. */
-interface Bundle {
-  firstId: number;
-  rows: number;
-  date: string;
-  customerId: number;
-  hub: Hub;
-  voucher: string | null;
-  amount: Centimes;
-}
+import { drawBundles, LAYOUTS, rowGroupsOf, type Bundle, type Layout } from './parquet-layouts';
 
 type Packing = [encoding: string, bytesPerValue: number];
 
@@ -33,8 +14,8 @@ interface FileColumn {
   values: (bundle: Bundle) => (number | string)[];
   format?: (value: number | string) => string;
   packing: Packing;
-  /** Where a layout puts like values side by side. */
-  packingIn?: Partial<Record<Layout, Packing>>;
+  /** The layout that puts like values side by side, and how well they pack there. */
+  clustered?: Partial<Record<Layout, Packing>>;
 }
 
 const COLUMNS: FileColumn[] = [
@@ -43,35 +24,35 @@ const COLUMNS: FileColumn[] = [
     plainBytes: 4,
     values: ({ firstId, rows }) => [firstId, firstId + rows - 1],
     packing: ['PLAIN', 3.2],
-    packingIn: { by_date: ['DELTA_BINARY_PACKED', 0.04], by_customer: ['PLAIN', 3] },
+    clustered: { by_date: ['DELTA_BINARY_PACKED', 0.04] },
   },
   {
     name: 'order_date',
     plainBytes: 4,
     values: ({ date }) => [date],
     packing: ['RLE_DICTIONARY', 1.35],
-    packingIn: { by_date: ['RLE_DICTIONARY', 0.004], by_customer: ['RLE_DICTIONARY', 1.25] },
+    clustered: { by_date: ['RLE_DICTIONARY', 0.004] },
   },
   {
     name: 'customer_id',
     plainBytes: 4,
     values: ({ customerId }) => [customerId],
     packing: ['PLAIN', 2.8],
-    packingIn: { by_customer: ['DELTA_BINARY_PACKED', 0.16] },
+    clustered: { by_customer: ['DELTA_BINARY_PACKED', 0.16] },
   },
   {
     name: 'hub',
     plainBytes: 10,
     values: ({ hub }) => [hub],
     packing: ['RLE_DICTIONARY', 0.22],
-    packingIn: { by_customer: ['RLE_DICTIONARY', 0.07] },
+    clustered: { by_customer: ['RLE_DICTIONARY', 0.07] },
   },
   {
     name: 'voucher_code',
     plainBytes: 13,
     values: ({ voucher }) => (voucher === null ? [] : [voucher]),
     packing: ['RLE_DICTIONARY', 1.4],
-    packingIn: { by_date: ['RLE_DICTIONARY', 0.6] },
+    clustered: { by_date: ['RLE_DICTIONARY', 0.6] },
   },
   {
     name: 'net_amount',
@@ -85,6 +66,8 @@ const COLUMNS: FileColumn[] = [
 const HEADER_BYTES = 64;
 
 interface Chunk {
+  layout: Layout;
+  rowGroup: number;
   column: string;
   encoding: string;
   rows: number;
@@ -95,55 +78,32 @@ interface Chunk {
   storedBytes: number;
 }
 
-/** In order of time, with the shop's own mix of days, hubs, vouchers and amounts. */
-function drawBundles(world: World, random: Random): Bundle[] {
-  const models = Array.from({ length: BUNDLES }, () => random.pick(world.orders));
-  let nextId = 1;
-  return sort(models, (order) => order.id).map((order) => {
-    const rows = random.int(100, 400);
-    nextId += rows;
+function chunksOf(groups: Bundle[][], column: FileColumn, layout: Layout, random: Random): Chunk[] {
+  const { name, values, plainBytes, format = String } = column;
+  const clustered = column.clustered?.[layout];
+  const [encoding, bytesPerValue] = clustered ?? column.packing;
+  const inFile = sort(groups.flat().flatMap(values));
+
+  return groups.map((group, rowGroup) => {
+    const rows = sum(group, (bundle) => bundle.rows);
+    const filled = sum(group, (bundle) => (values(bundle).length > 0 ? bundle.rows : 0));
+    const held = group.flatMap(values);
+    // A hundred thousand scattered rows come nearer the file's extremes than a few bundles do.
+    if (!clustered) held.push(random.pick(inFile.slice(0, 4)), random.pick(inFile.slice(-4)));
     return {
-      firstId: nextId - rows,
+      layout,
+      rowGroup,
+      column: name,
+      encoding,
       rows,
-      date: isoDate(dayOf(order.orderedAt)),
-      customerId: random.int(1, CUSTOMERS),
-      hub: order.customer.hub,
-      voucher: order.voucherCode,
-      amount: order.netAmount,
+      nulls: rows - filled,
+      min: filled > 0 ? format(required(least(held), 'a minimum')) : null,
+      max: filled > 0 ? format(required(greatest(held), 'a maximum')) : null,
+      // One bit a row says whether it is NULL.
+      rawBytes: filled * plainBytes + Math.ceil(rows / 8),
+      storedBytes: HEADER_BYTES + Math.round(filled * bytesPerValue * random.uniform(0.97, 1.03)),
     };
   });
-}
-
-function rowGroupsOf(bundles: Bundle[], layout: Layout, random: Random): Bundle[][] {
-  const arrange = {
-    random: () => random.shuffled(bundles),
-    by_date: () => [...bundles],
-    by_customer: () => sort(bundles, (bundle) => bundle.customerId),
-  };
-  const queue = arrange[layout]();
-  const sizes = Array.from({ length: ROW_GROUPS }, () => random.uniform(0.9, 1.1));
-  return apportion(BUNDLES, sizes, (size) => size).map(([, count]) => queue.splice(0, count));
-}
-
-function chunkOf(group: Bundle[], column: FileColumn, layout: Layout, random: Random): Chunk {
-  const { name, values, plainBytes, format = String } = column;
-  const [encoding, bytesPerValue] = column.packingIn?.[layout] ?? column.packing;
-  const rows = sum(group, (bundle) => bundle.rows);
-  const filled = sum(group, (bundle) => (values(bundle).length > 0 ? bundle.rows : 0));
-  const extremes = group.flatMap(values);
-  const asText = (value?: number | string): string | null =>
-    value === undefined ? null : format(value);
-  return {
-    column: name,
-    encoding,
-    rows,
-    nulls: rows - filled,
-    min: asText(least(extremes)),
-    max: asText(greatest(extremes)),
-    // One bit a row says whether it is NULL.
-    rawBytes: filled * plainBytes + Math.ceil(rows / 8),
-    storedBytes: HEADER_BYTES + Math.round(filled * bytesPerValue * random.uniform(0.97, 1.03)),
-  };
 }
 
 export const parquetChunks = defineTable({
@@ -152,11 +112,10 @@ export const parquetChunks = defineTable({
   rows: (world) => {
     const random = randomStream(world.seed, 'parquet-chunks');
     const bundles = drawBundles(world, random);
-    return LAYOUTS.flatMap((layout) =>
-      rowGroupsOf(bundles, layout, random).flatMap((group, rowGroup) =>
-        COLUMNS.map((column) => ({ layout, rowGroup, ...chunkOf(group, column, layout, random) })),
-      ),
-    );
+    return LAYOUTS.flatMap((layout) => {
+      const groups = rowGroupsOf(bundles, layout, random);
+      return COLUMNS.flatMap((column) => chunksOf(groups, column, layout, random));
+    });
   },
   columns: {
     layout: ['text', 'Order of the same rows: random, by_date or by_customer.', (c) => c.layout],
