@@ -14,7 +14,7 @@ export type Remote<Api extends object> = BirpcReturn<Api, object>;
  */
 export function connect<Api extends object>(channel: Channel, local: object): Remote<Api> {
   return createBirpc<Api, object>(local, {
-    post: (message: object) => channel.post(message, buffersIn(message)),
+    post: (message: object) => void channel.post(message, buffersIn(message)),
     on: channel.listen,
     timeout: -1,
   });
