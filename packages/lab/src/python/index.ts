@@ -4,7 +4,7 @@ import type { CodeRun } from '../engine/types';
 import type { ArrowTable, RunControl, Runtime, RuntimeFiles } from '../worker/runtime';
 import { readColumns, type SourceColumn } from './columns';
 import { saveFiles } from './file-system';
-import { saveHeap } from './heap';
+import { HeapCopy } from './heap';
 import { startInterpreter } from './interpreter';
 import { setTimeZoneToUtc } from './time-zone';
 
@@ -33,33 +33,30 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
     run: runInHarness,
   } = interpreter.pyodide.pyimport('_harness') as Harness;
   const restoreFiles = saveFiles(interpreter.pyodide.FS);
-  /** Unset while the heap is clean and has no copy. */
-  let restoreHeap: (() => void) | undefined;
+  const heap = new HeapCopy(interpreter);
   let unloaded: readonly ArrowTable[] = [];
 
   function load(tables: readonly ArrowTable[]): void {
-    restoreHeap?.();
-    restoreHeap = undefined;
-    dropTables();
+    heap.keep(dropTables);
     unloaded = tables;
   }
 
   function warmUp(): void {
-    restoreHeap?.();
-    exercisePandas();
-    restoreHeap = saveHeap(interpreter);
+    heap.keep(exercisePandas);
+    heap.reset();
   }
 
-  function prepareHeapFor(code: string): void {
-    restoreHeap?.();
+  function loadTablesFor(code: string): void {
     const wanted = tablesNamedIn(code, unloaded);
-    for (const { name, data, twin } of wanted) addTable(name, readColumns(data), readColumns(twin));
+    for (const { name, data, twin } of wanted) {
+      heap.keep(() => addTable(name, readColumns(data), readColumns(twin)));
+    }
     unloaded = unloaded.filter((table) => !wanted.includes(table));
-    if (!restoreHeap || wanted.length > 0) restoreHeap = saveHeap(interpreter);
   }
 
   function run({ code, variant, rowOrder }: CodeRun, control: RunControl): RunOutcome {
-    prepareHeapFor(code);
+    loadTablesFor(code);
+    heap.reset();
     control.startClock();
     let answer: string;
     try {
