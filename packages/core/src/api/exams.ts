@@ -41,13 +41,13 @@ const fail = {
   revisit_lesson_ids: z.array(idSchema),
 };
 
-const timedSchema = z.object({ server_now: timeSchema });
-
 /** Submitting again, or after the deadline, gives the attempt's one result. */
 export const examResultSchema = z.discriminatedUnion('passed', [
-  timedSchema.extend({ passed: z.literal(true), ...pass }),
-  timedSchema.extend({ passed: z.literal(false), ...fail }),
+  z.object({ passed: z.literal(true), ...pass }),
+  z.object({ passed: z.literal(false), ...fail }),
 ]);
+
+const timedSchema = z.object({ server_now: timeSchema });
 
 /** GET /exams/:courseId, or `pro_required`. A course without lessons has no exam: `not_found`. */
 export const examStateSchema = z.discriminatedUnion('status', [

@@ -1,32 +1,23 @@
-import type { ExamAnswers } from '../api';
-import { isAnswerRight } from '../quiz';
-
-export interface KeyedQuestion {
-  id: string;
-  lesson_id: string;
-  correct: number[];
-}
+import { scoreAnswers, type Answers } from '../quiz';
 
 export interface ExamScore {
-  /** 0–100, rounded down so that a fail never shows the pass mark. */
   score: number;
   passed: boolean;
   /** The lessons with a wrong or missing answer, weakest first. */
-  revisitLessonIds: string[];
+  revisit_lesson_ids: string[];
 }
 
 export function scoreExam(
-  questions: readonly KeyedQuestion[],
-  answers: ExamAnswers,
+  questions: readonly { id: string; lesson_id: string; correct: number[] }[],
+  answers: Answers,
   passMark: number,
 ): ExamScore {
-  const missed = questions.filter(({ id, correct }) => !isAnswerRight(correct, answers[id] ?? []));
+  const { score, missed } = scoreAnswers(questions, answers);
   const misses = new Map<string, number>();
   for (const { lesson_id } of missed) misses.set(lesson_id, (misses.get(lesson_id) ?? 0) + 1);
-  const score = Math.floor((100 * (questions.length - missed.length)) / questions.length);
   return {
     score,
     passed: score >= passMark,
-    revisitLessonIds: [...misses].sort(([, a], [, b]) => b - a).map(([lessonId]) => lessonId),
+    revisit_lesson_ids: [...misses].sort(([, a], [, b]) => b - a).map(([lessonId]) => lessonId),
   };
 }

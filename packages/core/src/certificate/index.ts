@@ -1,0 +1,5 @@
+export * from './code';
+export * from './html';
+export * from './layout';
+export * from './sharing';
+export type * from './types';
