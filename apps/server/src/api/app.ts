@@ -1,0 +1,66 @@
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { MAX_REQUEST_BYTES } from '@datacairn/core/sync';
+import { ApiError } from '../api-error';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+import { serveApi } from './api';
+import { sendError } from './errors';
+import { loggingOptions, type LogSettings } from './logging';
+import { addScope, type Api } from './routing';
+import { serveVerificationPages } from './verification-pages';
+import { serveWebApp } from './web-app';
+
+export interface AppOptions {
+  settings: Settings;
+  log: LogSettings;
+  /** The folder of the web export, if this server is to serve it. */
+  webRoot?: string;
+  /** Where else the web app runs, such as Metro's own port. */
+  otherWebOrigins?: string[];
+}
+
+export async function createApp(
+  services: Services,
+  { settings, log, webRoot, otherWebOrigins }: AppOptions,
+): Promise<Api> {
+  const app = Fastify({
+    ...loggingOptions(log),
+    bodyLimit: MAX_REQUEST_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    routerOptions: { ignoreTrailingSlash: true },
+    frameworkErrors: sendError,
+    // While stopping, a request on an open connection is served and the connection then closed.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => {
+    sendError(new ApiError('not_found'), request, reply);
+  });
+
+  if (otherWebOrigins) {
+    await app.register(cors, {
+      origin: otherWebOrigins,
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
+      exposedHeaders: ['content-disposition', 'retry-after', 'date'],
+    });
+  }
+
+  const config = {
+    google_client_ids: settings.googleClientIds,
+    billing: settings.billing !== null,
+  };
+  await addScope(app, '/api', (api) => serveApi(api, services, config));
+  await addScope(app, '', (pages) => serveVerificationPages(pages, services, settings.publicUrl));
+  if (webRoot) await addScope(app, '', (site) => serveWebApp(site, webRoot));
+  return app;
+}

@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './billing';
+export * from './content';
+export * from './exams';
+export * from './progress';
+export * from './rate-limits';

@@ -1,0 +1,52 @@
+import { EXAM_COOLDOWN_HOURS } from '@datacairn/core/exam';
+import { lessonStatus } from '@datacairn/core/progress';
+import { addHours } from 'date-fns';
+import { ApiError } from '../api-error';
+import type { Executor } from '../db/database';
+import { findCourseOutline, type CourseOutline } from '../repositories/courses.repository';
+import { findLatestAttempt, type AttemptRow } from '../repositories/exams.repository';
+import { findLessonRecords } from '../repositories/progress.repository';
+import { found, requireAccess } from './access';
+
+export type Standing =
+  | { status: 'locked'; lessonsLeft: number }
+  | { status: 'ready'; course: CourseOutline }
+  | { status: 'running' | 'cooling_down' | 'passed'; attempt: AttemptRow };
+
+export function noExam(): ApiError {
+  return new ApiError('not_found', { message: 'This course has no exam.' });
+}
+
+export function cooldownEnd(attempt: AttemptRow): Date {
+  return addHours(attempt.submitted_at ?? attempt.ends_at, EXAM_COOLDOWN_HOURS);
+}
+
+/** Where a learner stands with a course's exam, once overdue attempts have been closed. */
+export async function findStanding(
+  db: Executor,
+  userId: string,
+  courseId: string,
+  now: Date,
+): Promise<Standing> {
+  const course = found(await findCourseOutline(db, courseId));
+  await requireAccess(db, userId, course, now);
+
+  // An attempt comes first: a lesson added since it began does not lock it.
+  const attempt = await findLatestAttempt(db, userId, courseId);
+  if (attempt?.passed) return { status: 'passed', attempt };
+  if (attempt?.submitted_at === null) return { status: 'running', attempt };
+  if (attempt && now < cooldownEnd(attempt)) return { status: 'cooling_down', attempt };
+
+  if (course.lessons.length === 0) throw noExam();
+  const lessons = await findLessonRecords(
+    db,
+    userId,
+    course.lessons.map(({ id }) => id),
+  );
+  const left = lessons.filter(
+    ({ progress, labNumbers }) => lessonStatus(progress, labNumbers) !== 'done',
+  );
+  return left.length > 0
+    ? { status: 'locked', lessonsLeft: left.length }
+    : { status: 'ready', course };
+}
