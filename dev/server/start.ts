@@ -1,0 +1,96 @@
+import { join } from 'node:path';
+import { exitOnStartFailure, SetupError } from '@datacairn/server';
+import { publishContent } from '@datacairn/server/publishing';
+import { createDatabaseIfMissing, devDatabaseUrl } from '@datacairn/server/test/database';
+import closeWithGrace from 'close-with-grace';
+import { retry } from 'es-toolkit';
+import { execaNode } from 'execa';
+import getPort from 'get-port';
+import { buildAppAssets } from '../../apps/app/scripts/assets';
+import { runExpo } from '../../apps/app/scripts/expo';
+import { startDevStack } from './dev-stack';
+
+const ROOT = join(import.meta.dirname, '../..');
+
+async function freePort(variable: string, usual: number): Promise<number> {
+  const port = Number(process.env[variable] || usual);
+  if (!(Number.isInteger(port) && port > 0 && port < 2 ** 16)) {
+    throw new SetupError(`${variable} must be a port number, such as ${usual}.`);
+  }
+  if ((await getPort({ port })) === port) return port;
+  throw new SetupError(
+    `Port ${port} is in use: stop the program that holds it, or run ${variable}=${port + 1} npm run dev.`,
+  );
+}
+
+async function build(script: string): Promise<void> {
+  const { failed } = await execaNode(script, {
+    cwd: ROOT,
+    stdio: 'inherit',
+    ipc: false,
+    reject: false,
+  });
+  if (failed)
+    throw new SetupError(`${script} did not finish. Mend what it reports and start again.`);
+}
+
+async function startApp(appUrl: string, serverUrl: string): Promise<void> {
+  await buildAppAssets();
+  const expo = runExpo(
+    join(ROOT, 'dev'),
+    ['start', '--localhost', '--port', new URL(appUrl).port],
+    {
+      env: { EXPO_PUBLIC_SERVER_URL: serverUrl },
+      reject: false,
+    },
+  );
+  void expo.then(({ exitCode }) => process.exit(exitCode));
+
+  // Metro bundles on the first request. Making it now lets that overlap with the content's build.
+  const page = await retry(async () => (await fetch(appUrl)).text(), { delay: 200 });
+  const bundle = /<script src="([^"]+)"/.exec(page)?.[1] ?? '';
+  await (await fetch(new URL(bundle, appUrl))).arrayBuffer();
+}
+
+async function start(): Promise<void> {
+  const port = await freePort('PORT', 3000);
+  const appUrl = `http://localhost:${await freePort('APP_PORT', 8081)}`;
+  const databaseUrl = devDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+
+  const stack = await startDevStack({
+    databaseUrl,
+    host: 'localhost',
+    port,
+    appOrigin: appUrl,
+    onMail: ({ to, code }) => {
+      console.log(`Sign-in code for ${to}: ${code}`);
+    },
+  });
+  // Execa ends the child processes when this one exits.
+  closeWithGrace({ delay: 2000, logger: false }, async ({ err }) => {
+    if (err) console.error(err);
+    await stack.close();
+  });
+
+  console.log('Building the engines, the content and the app. Only the first start is slow.');
+  await build('packages/lab/build.ts');
+  await Promise.all([
+    build('content/tools/build.ts').then(() =>
+      publishContent(databaseUrl, join(ROOT, 'content/dist')),
+    ),
+    startApp(appUrl, stack.url),
+  ]);
+
+  console.log(`
+Datacairn is running. Ctrl-C stops it.
+
+  App            ${appUrl}
+  Mailbox        ${stack.url}/dev/mail
+  API            ${stack.url}/api/openapi.json
+  Verification   ${stack.url}/verify
+  Held webhooks  ${stack.url}/dev/billing/held
+`);
+}
+
+await start().catch(exitOnStartFailure);
