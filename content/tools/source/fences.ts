@@ -63,8 +63,8 @@ export function readCode(fence: Fence, context: CodeContext): Code | undefined {
 }
 
 function applyDiff(fence: Fence, base: Code, context: CodeContext): Code | undefined {
-  const diff = `${fence.code.replace(/\n+/g, '\n').trim()}\n`;
-  if (!/^-.*\n([-+].*\n)*$/.test(diff)) {
+  const diff = `${fence.code.trim()}\n`;
+  if (!/^-.*\n(\n*-.*\n|\+.*\n)*$/.test(diff)) {
     return context.report.fault(
       fence.at,
       'A diff has "- old" lines, then "+ new" lines, and no others.',

@@ -1,8 +1,9 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { LOCALES, type Locale } from '@datacairn/core/locale';
+import { readKeyedText } from '../keyed-text';
 import type { Place, Report } from '../report';
 import type { Prose } from '../source/types';
-import { languageFolder, readTranslationFile } from './file';
 import { findDeparture, restore, skeletonOf } from './skeleton';
 import { fingerprint, readStamps, type Stamp } from './stamps';
 import type { Unit } from './units';
@@ -20,10 +21,19 @@ export interface TranslatedString {
   stamp: Stamp;
 }
 
+export function languageFolder(root: string, locale: Locale): string {
+  return join(root, 'translations', locale);
+}
+
+export function unitFile(folder: string, unitName: string): string {
+  return join(folder, `${unitName}.md`);
+}
+
 /** A language's strings that keep their English's figures and code. The others are reported. */
 export function readLanguage(folder: string, units: Unit[], report: Report): TranslatedString[] {
   return units.flatMap(({ name, strings }) => {
-    const written = readTranslationFile(join(folder, `${name}.md`), report);
+    const file = unitFile(folder, name);
+    const written = existsSync(file) ? readKeyedText(file, report) : [];
     return [...written].flatMap(([key, { text, at }]) => {
       const english = strings.get(key);
       if (!english) return [];
