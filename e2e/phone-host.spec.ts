@@ -55,9 +55,9 @@ test.beforeAll(async ({ browser }) => {
   }
 
   let opened = 0;
-  engine = new HostedEngine(async ({ statusChanged, lost }) => {
+  engine = new HostedEngine(async (events) => {
     const page = (webView = await browser.newPage());
-    endProcess = lost;
+    endProcess = events.lost;
     // The first web view delivers messages as Android does, and later ones as iOS does.
     const android = opened++ === 0;
     const post = (data: string) =>
@@ -67,9 +67,9 @@ test.beforeAll(async ({ browser }) => {
             (android ? document : window).dispatchEvent(new MessageEvent('message', { data })),
           { data, android },
         )
-        .catch(lost);
-    const settings = () => ({ manifest, dataFolder: urlOf('files') });
-    const connection = connectWebView(post, { settings, statusChanged });
+        .catch(events.lost);
+    const settings = { manifest, dataFolder: urlOf('files') };
+    const connection = connectWebView(post, settings, events);
     await page.exposeFunction('postToApp', connection.receive);
     await page.addInitScript('window.ReactNativeWebView = { postMessage: (t) => postToApp(t) }');
     await page.goto(urlOf('engine', PHONE_PAGE));
@@ -140,4 +140,15 @@ test('comes back after the system ends the web view in the middle of a run', asy
   expect(await outcome).toEqual({ kind: 'crashed' });
   await expect.poll(() => engine.status('sql'), { timeout: 60_000 }).toBe('ready');
   expect(await run('sql', 'SELECT 1')).toMatchObject({ table: { rows: [[1]] } });
+});
+
+test('replaces the web view when code cannot be cancelled, and still answers the next run', async () => {
+  const first = webView;
+  const outcome = run('sql', `SELECT levenshtein(repeat('a', 500000), repeat('b', 500000))`);
+  await expect.poll(() => engine.status('sql')).toBe('running');
+  engine.stop();
+  const next = run('sql', 'SELECT 2');
+  expect(await outcome).toEqual({ kind: 'stopped' });
+  expect(await next).toMatchObject({ table: { rows: [[2]] } });
+  await expect.poll(() => first.isClosed()).toBe(true);
 });

@@ -20,6 +20,8 @@ export function EngineHost(): ReactNode {
         key={page.key}
         ref={page.view}
         source={{ uri: page.uri }}
+        // With a process pool of its own, unmounting frees the process on iOS.
+        useSharedProcessPool={false}
         allowFileAccess
         allowFileAccessFromFileURLs
         allowingReadAccessToURL={page.readableFolder}

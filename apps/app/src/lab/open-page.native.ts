@@ -11,14 +11,12 @@ import { useWebViewStore, type MountedPage } from './web-view.store';
 
 let pagesOpened = 0;
 
-export const openPage: OpenPage = async ({ statusChanged, lost }) => {
+export const openPage: OpenPage = async (events) => {
   const engineFolder = await unpackEngines();
   const dataFolder = directoryOf(LAB_FILES_FOLDER);
   const view = createRef<WebView>();
-  const connection = connectWebView((text) => view.current?.postMessage(text), {
-    settings: () => ({ manifest: ENGINE_MANIFEST, dataFolder: dataFolder.uri }),
-    statusChanged,
-  });
+  const settings = { manifest: ENGINE_MANIFEST, dataFolder: dataFolder.uri };
+  const connection = connectWebView((text) => view.current?.postMessage(text), settings, events);
 
   const page: MountedPage = {
     key: ++pagesOpened,
@@ -26,7 +24,7 @@ export const openPage: OpenPage = async ({ statusChanged, lost }) => {
     uri: new File(engineFolder, PHONE_PAGE).uri,
     readableFolder: dataFolder.parentDirectory.uri,
     receive: connection.receive,
-    lost,
+    lost: events.lost,
   };
   useWebViewStore.setState({ page });
 

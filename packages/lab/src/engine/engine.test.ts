@@ -37,6 +37,12 @@ it('ends code that ignores a cancellation, and comes back without being asked', 
   expect(readTables).toHaveBeenCalledOnce();
 });
 
+it('times out a query that can be cancelled', async () => {
+  start({ timeoutMs: 500 });
+  expect(await run(CANCELLABLE)).toEqual({ kind: 'timeout' });
+  await reaches('ready');
+});
+
 it.each([CANCELLABLE, UNCANCELLABLE])('stops %s and what waits behind it', async (code) => {
   start();
   const runs = Promise.all([run(code), run(code), run('FROM goods')]);

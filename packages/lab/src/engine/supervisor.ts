@@ -15,8 +15,8 @@ export interface SupervisorOptions {
 
 type RuntimeWorker = StartedWorker<RuntimeApi>;
 
-/** How long a cancelled run may take to return before it loses its worker. Python never does. */
-const CANCEL_GRACE_MS: Record<LabLanguage, number> = { sql: 200, python: 0 };
+/** How long a run may take to return after a timeout or Stop, before it loses its worker. */
+const GRACE_MS = 200;
 
 function keyOf({ tables }: Dataset): string {
   return JSON.stringify(tables.map(({ name, data, twin }) => [name, data.sha256, twin.sha256]));
@@ -51,20 +51,18 @@ export class Supervisor {
   run(dataset: Dataset, run: CodeRun): Promise<RunOutcome> {
     this.wanted = dataset;
     return new Promise((resolve, reject) => {
-      // The caller hears of an interruption at once, while the job stays to clean up after it.
-      const interruption = new AbortController();
-      const interrupt = (kind: 'timeout' | 'stopped'): void => {
-        resolve({ kind });
-        interruption.abort();
+      // The caller hears of a Stop at once, while the job stays to clean up after it.
+      const stopping = new AbortController();
+      const stop = (): void => {
+        resolve({ kind: 'stopped' });
+        stopping.abort();
       };
-      const stop = (): void => interrupt('stopped');
-      const isInterrupted = (): boolean => interruption.signal.aborted;
+      const isStopped = (): boolean => stopping.signal.aborted;
       this.stoppers.add(stop);
       this.enqueue(async () => {
-        if (isInterrupted()) return;
+        if (isStopped()) return;
         const worker = await this.workerWith(dataset);
-        if (isInterrupted()) return;
-        resolve(await this.execute(worker, run, interruption.signal, () => interrupt('timeout')));
+        if (!isStopped()) await this.execute(worker, run, stopping.signal, resolve);
       })
         .finally(() => this.stoppers.delete(stop))
         .catch(reject);
@@ -85,29 +83,42 @@ export class Supervisor {
     });
   }
 
+  /** The first call of `answer` counts. */
   private async execute(
     worker: RuntimeWorker,
     run: CodeRun,
-    interruption: AbortSignal,
-    onTimeout: () => void,
-  ): Promise<RunOutcome> {
+    stopping: AbortSignal,
+    answer: (outcome: RunOutcome) => void,
+  ): Promise<void> {
+    const { timeoutMs } = this.options;
     const timers: ReturnType<typeof setTimeout>[] = [];
-    this.onClockStarted = () => timers.push(setTimeout(onTimeout, this.options.timeoutMs));
-    interruption.onabort = () => {
-      void worker.api.cancel.asEvent();
-      timers.push(setTimeout(() => worker.end(), CANCEL_GRACE_MS[this.language]));
+    const after = (ms: number, act: () => void): void => void timers.push(setTimeout(act, ms));
+    const abort = (): void => {
+      this.setStatus('aborted');
+      worker.end();
     };
+    this.onClockStarted = () =>
+      after(timeoutMs + GRACE_MS, () => {
+        answer({ kind: 'timeout' });
+        // A task later, so that the answer has left before a host hears this and reloads the page.
+        after(0, abort);
+      });
+    stopping.onabort = () => {
+      void worker.api.stop.asEvent();
+      after(GRACE_MS, abort);
+    };
+
     this.setStatus('running');
     const { outcome, retired } = await worker.api
-      .run(run)
+      .run(run, timeoutMs)
       .catch(() => ({ outcome: { kind: 'crashed' } as const, retired: true }));
-    interruption.onabort = null;
+    stopping.onabort = null;
     this.onClockStarted = undefined;
     for (const timer of timers) clearTimeout(timer);
 
     if (retired) this.replaceWorker();
     else this.setStatus('ready');
-    return outcome;
+    answer(outcome);
   }
 
   private async workerWith(dataset: Dataset): Promise<RuntimeWorker> {

@@ -27,7 +27,8 @@ export interface RunRequest extends CodeRun {
   dataset: Dataset;
 }
 
-export type EngineStatus = 'off' | 'starting' | 'ready' | 'running';
+/** `aborted` passes quickly: the worker had to be ended while its code still ran. */
+export type EngineStatus = 'off' | 'starting' | 'ready' | 'running' | 'aborted';
 
 export type StatusListener = (language: LabLanguage, status: EngineStatus) => void;
 

@@ -21,10 +21,7 @@ function setUp() {
     const page = { frozen: false, events };
     pages.push(page);
     let toPage: (text: string) => void;
-    const connection = connectWebView((text) => page.frozen || toPage(text), {
-      settings: () => SETTINGS,
-      statusChanged: events.statusChanged,
-    });
+    const connection = connectWebView((text) => page.frozen || toPage(text), SETTINGS, events);
     const channel = textChannel(connection.receive, (receive) => (toPage = receive));
     servePage<HostApi<PhoneSettings>>(channel, async (host) => {
       await host.settings();

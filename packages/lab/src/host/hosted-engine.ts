@@ -7,6 +7,8 @@ export interface PageEvents {
   statusChanged: StatusListener;
   /** The system ended the page's process. */
   lost: () => void;
+  /** The page should make way for a new one, which takes over the calls that wait. */
+  spoilt: () => void;
 }
 
 export type OpenPage = (events: PageEvents) => Promise<PageConnection>;
@@ -19,6 +21,7 @@ const MAX_UNANSWERED_PINGS = 15;
 export class HostedEngine implements LabEngine {
   private connection?: Promise<PageConnection>;
   private readonly statuses = new Map<LabLanguage, EngineStatus>();
+  private readonly spoilt = new WeakSet<Promise<PageConnection>>();
   private lastUsed?: { language: LabLanguage; dataset: Dataset };
 
   constructor(
@@ -64,6 +67,9 @@ export class HostedEngine implements LabEngine {
     }, PING_INTERVAL_MS);
     try {
       return await use(await page);
+    } catch (error) {
+      if (this.spoilt.has(connection)) return this.call(use);
+      throw error;
     } finally {
       clearInterval(watchdog);
     }
@@ -71,7 +77,11 @@ export class HostedEngine implements LabEngine {
 
   private open(): Promise<PageConnection> {
     const lost = (): void => this.discard(connection);
-    const connection = this.openPage({ statusChanged: this.setStatus, lost });
+    const spoilt = (): void => {
+      this.spoilt.add(connection);
+      this.discard(connection);
+    };
+    const connection = this.openPage({ statusChanged: this.setStatus, lost, spoilt });
     connection.then(({ page }) => page).catch(lost);
     return connection;
   }

@@ -1,10 +1,6 @@
 import { textChannel } from '../page/channels';
-import {
-  connectPage,
-  type HostApi,
-  type PageConnection,
-  type PhoneSettings,
-} from '../page/protocol';
+import { connectPage, type PageConnection, type PhoneSettings } from '../page/protocol';
+import type { PageEvents } from './hosted-engine';
 
 export interface WebViewConnection extends PageConnection {
   /** Takes each text that the web view posts. */
@@ -14,11 +10,18 @@ export interface WebViewConnection extends PageConnection {
 /** The app's end of the line to the page in a phone's web view. */
 export function connectWebView(
   post: (text: string) => void,
-  host: HostApi<PhoneSettings>,
+  settings: PhoneSettings,
+  { statusChanged, spoilt }: PageEvents,
 ): WebViewConnection {
   let listener: ((text: string) => void) | undefined;
   const channel = textChannel(post, (receive) => {
     listener = receive;
   });
-  return { ...connectPage(channel, host), receive: (text) => listener?.(text) };
+  const connection = connectPage(channel, {
+    settings: () => settings,
+    // WebKit lets an ended worker's WebAssembly run on, so the whole web view must go.
+    statusChanged: (language, status) =>
+      status === 'aborted' ? spoilt() : statusChanged(language, status),
+  });
+  return { ...connection, receive: (text) => listener?.(text) };
 }

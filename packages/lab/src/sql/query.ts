@@ -2,12 +2,13 @@ import { LAB_LIMITS, type Row, type RunOutcome } from '@datacairn/core/check';
 import type { DuckDBBindings } from '@duckdb/duckdb-wasm/blocking';
 import { tableFromIPC, type Field } from '@uwdata/flechette';
 
+import type { RunControl } from '../worker/runtime';
 import { cellReader, EXACT_VALUES } from './cells';
 
 export interface Session {
   bindings: DuckDBBindings;
   connection: number;
-  isCancelled: () => boolean;
+  control: RunControl;
 }
 
 /** Streams the result of `code`, whose one statement is `statement`, and stops at the caps. */
@@ -16,19 +17,21 @@ export async function runQuery(
   code: string,
   statement: string,
 ): Promise<RunOutcome> {
-  const { bindings, connection } = session;
-  let schema = await begin(session, code);
-  const fields = schema ? tableFromIPC(schema).schema.fields : [];
-  if (!fields.every(({ type }) => cellReader(type))) {
-    schema = await begin(session, withOddTypesAsText(statement, fields));
-  }
-  if (!schema) return { kind: 'stopped' };
+  const header = await begin(session, code);
+  if ('kind' in header) return header;
+  const { fields } = tableFromIPC(header).schema;
+  const schema = fields.every(({ type }) => cellReader(type))
+    ? header
+    : await begin(session, withOddTypesAsText(statement, fields));
+  if ('kind' in schema) return schema;
 
   const rows: Row[] = [];
   let bytes = 0;
   for (;;) {
-    const batch = await retry(session, () => bindings.fetchQueryResults(connection));
-    if (!batch) return { kind: 'stopped' };
+    const batch = await inSlices(session, () =>
+      session.bindings.fetchQueryResults(session.connection),
+    );
+    if ('kind' in batch) return batch;
     if (batch.length === 0) break;
     bytes += batch.length;
     if (bytes > LAB_LIMITS.maxResultChars) return { kind: 'too_large' };
@@ -39,26 +42,26 @@ export async function runQuery(
 }
 
 /** Works until the first rows are ready, and returns their Arrow schema. */
-async function begin(session: Session, sql: string): Promise<Uint8Array | undefined> {
+async function begin(session: Session, sql: string): Promise<Uint8Array | RunFailure> {
   const { bindings, connection } = session;
   return (
     bindings.startPendingQuery(connection, sql, true) ??
-    retry(session, () => bindings.pollPendingQuery(connection))
+    inSlices(session, () => bindings.pollPendingQuery(connection))
   );
 }
 
-/** Repeats a slice of work until it yields bytes, or undefined once cancelled. */
-async function retry(
-  session: Session,
+/** Repeats a slice of work until it yields bytes, pausing between slices to hear of a Stop. */
+async function inSlices(
+  { bindings, connection, control }: Session,
   work: () => Uint8Array | null,
-): Promise<Uint8Array | undefined> {
-  while (!session.isCancelled()) {
+): Promise<Uint8Array | RunFailure> {
+  while (!control.isStopped() && !control.isOverdue()) {
     const bytes = work();
     if (bytes) return bytes;
     await new Promise((resume) => setTimeout(resume));
   }
-  session.bindings.cancelPendingQuery(session.connection);
-  return undefined;
+  bindings.cancelPendingQuery(connection);
+  return { kind: control.isStopped() ? 'stopped' : 'timeout' };
 }
 
 function withOddTypesAsText(statement: string, fields: readonly Field[]): string {

@@ -41,7 +41,7 @@ export function createSqlRuntime({ bindings, memoryBytes, wasDeniedMemory }: Duc
     control.startClock();
     let outcome: RunOutcome;
     try {
-      outcome = await runGuarded({ bindings, connection, isCancelled: control.isCancelled }, code);
+      outcome = await runGuarded({ bindings, connection, control }, code);
     } catch (error) {
       if (
         wasDeniedMemory() ||

@@ -18,8 +18,8 @@ export interface RunReply {
 export interface RuntimeApi {
   load: (tables: readonly ArrowTable[]) => Promise<void>;
   warmUp: () => void;
-  run: (run: CodeRun) => Promise<RunReply>;
-  cancel: () => void;
+  run: (run: CodeRun, timeoutMs: number) => Promise<RunReply>;
+  stop: () => void;
 }
 
 /** What a runtime's worker may call back. */

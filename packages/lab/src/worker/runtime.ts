@@ -19,8 +19,10 @@ export interface RunControl {
   startClock: () => void;
   /** Asks for a new worker once this run is answered, when this one cannot start clean again. */
   retire: () => void;
-  /** True after a timeout or Stop. A runtime that does not then return soon loses its worker. */
-  isCancelled: () => boolean;
+  /** True once the time is up. A runtime that does not then return soon loses its worker. */
+  isOverdue: () => boolean;
+  /** The same after a Stop, which only a runtime that yields to the event loop can hear of. */
+  isStopped: () => boolean;
 }
 
 /** One language inside a worker. Calls never overlap. */

@@ -6,7 +6,7 @@ import { serveWorker } from './shell';
 export function serveRuntime(startRuntime: StartRuntime): void {
   let runtime: Runtime;
   let warm = false;
-  let cancelled = false;
+  let stopped = false;
 
   const api: RuntimeApi = {
     load: async (tables) => {
@@ -17,20 +17,25 @@ export function serveRuntime(startRuntime: StartRuntime): void {
       if (!warm) runtime.warmUp?.();
       warm = true;
     },
-    run: async (run) => {
+    run: async (run, timeoutMs) => {
+      let deadline = Infinity;
       let retired = false;
-      cancelled = false;
+      stopped = false;
       const outcome = await runtime.run(run, {
-        startClock: () => void supervisor.clockStarted.asEvent(),
+        startClock: () => {
+          deadline = performance.now() + timeoutMs;
+          void supervisor.clockStarted.asEvent();
+        },
         retire: () => {
           retired = true;
         },
-        isCancelled: () => cancelled,
+        isOverdue: () => performance.now() >= deadline,
+        isStopped: () => stopped,
       });
       return { outcome, retired };
     },
-    cancel: () => {
-      cancelled = true;
+    stop: () => {
+      stopped = true;
     },
   };
   const supervisor = serveWorker<RuntimeEvents>(async (files) => {
