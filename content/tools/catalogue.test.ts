@@ -58,7 +58,9 @@ describe('the catalogue', () => {
       [...labs.map((lab) => lab.expected), ...examples.map((example) => example.result)].flatMap(
         ({ columns, rows }) => {
           const column = columns.findIndex((name) => /^net_revenue(_2025)?$/.test(name));
-          const values = rows.map((row) => cellNumber(row[column] ?? null)).filter(isNear);
+          // A row with a label is about a part of the shop, which may come near by chance.
+          const totals = rows.filter((row) => row.every((cell) => typeof cell !== 'string'));
+          const values = totals.map((row) => cellNumber(row[column] ?? null)).filter(isNear);
           return values.length > 0
             ? { slug, agrees: values.some((value) => Math.abs(value! - revenue) <= 0.5) }
             : [];

@@ -55,7 +55,7 @@ function readPlayground(root: string, report: Report): PlaygroundSource[] {
   return blocks.flatMap(({ fence }, index) => {
     if (!fence) return [];
     const heading = blocks[index - 1];
-    if (heading?.node.type !== 'heading') {
+    if (heading?.type !== 'heading') {
       return report.fault(fence.at, 'Put the example’s question in a heading above it.') ?? [];
     }
     const title = { text: heading.text.replace(/^#+ /, ''), at: heading.at };

@@ -1,8 +1,10 @@
-import type { RootContent } from 'mdast';
-import { fromMarkdown } from 'mdast-util-from-markdown';
+import MarkdownIt, { type Token } from 'markdown-it';
 import type { Place, Report } from '../report';
 import { readText } from './files';
 import type { Numbered, Prose } from './types';
+
+// Only the blocks matter here. Their text goes on to the app as it was written.
+const blockParser = new MarkdownIt('commonmark', { html: false }).disable('inline');
 
 export interface Fence {
   language: string;
@@ -14,7 +16,8 @@ export interface Fence {
 
 /** A paragraph, list, fence or other top-level part of a file, as written. */
 export interface Block extends Prose {
-  node: RootContent;
+  /** Such as `heading`, `bullet_list` or `blockquote`. */
+  type: string;
   fence?: Fence;
 }
 
@@ -24,20 +27,27 @@ export interface Section {
   blocks: Block[];
 }
 
-function fenceOf(node: RootContent, at: Place): Fence | undefined {
-  if (node.type !== 'code') return undefined;
-  const words = (node.meta?.match(/\S+/g) ?? []).map((word) => word.split('='));
+function fenceOf(token: Token, at: Place): Fence | undefined {
+  if (token.type !== 'fence') return undefined;
+  const [language = '', ...words] = token.info.match(/\S+/g) ?? [];
   const options = Object.fromEntries(
-    words.map(([name = '', value]) => [name, value ?? (true as const)]),
+    words
+      .map((word) => word.split('='))
+      .map(([name = '', value]) => [name, value ?? (true as const)]),
   );
-  return { language: node.lang ?? '', options, code: node.value, at };
+  return { language, options, code: token.content.trimEnd(), at };
 }
 
 export function parseBlocks({ text, at: start }: Prose): Block[] {
-  return fromMarkdown(text).children.map((node) => {
-    const at = { file: start.file, line: start.line + (node.position?.start.line ?? 1) - 1 };
-    const written = text.slice(node.position?.start.offset, node.position?.end.offset);
-    return { node, at, text: written, fence: fenceOf(node, at) };
+  const lines = text.split('\n');
+  return blockParser.parse(text, {}).flatMap((token) => {
+    if (token.level > 0 || !token.map) return [];
+    const at = { file: start.file, line: start.line + token.map[0] };
+    const written = lines
+      .slice(...token.map)
+      .join('\n')
+      .trimEnd();
+    return { type: token.type.replace('_open', ''), at, text: written, fence: fenceOf(token, at) };
   });
 }
 

@@ -10,7 +10,7 @@ export function readQuestion(
   report: Report,
 ): QuestionSource | undefined {
   const [list, quote] = blocks.slice(-2);
-  if (blocks.length < 3 || list?.node.type !== 'list' || quote?.node.type !== 'blockquote') {
+  if (blocks.length < 3 || list?.type !== 'bullet_list' || quote?.type !== 'blockquote') {
     return report.fault(at, 'A question is a prompt, a list of options and a "> " explanation.');
   }
 
