@@ -1,4 +1,4 @@
-import { tableFromIPC, Type, type Column, type DataType } from '@uwdata/flechette';
+import { tableFromIPC, Type, type Batch, type Column, type DataType } from '@uwdata/flechette';
 
 type FixedWidthType =
   | { kind: 'integer' | 'float' | 'boolean' }
@@ -55,16 +55,28 @@ function fixedWidthType(type: DataType): FixedWidthType | undefined {
 /** Equal texts become one Python object, which saves memory and speeds up grouping. */
 function encodeObjects(column: Column<unknown>): { labels: string; codes: Int32Array } {
   const codeOf = new Map<unknown, number>();
-  const codes = new Int32Array(column.length);
-  let row = 0;
-  for (const value of column) {
-    const code = codeOf.get(value) ?? codeOf.size;
-    if (code === codeOf.size) codeOf.set(value, code);
-    codes[row++] = code;
-  }
-  const labels = JSON.stringify([...codeOf.keys()], (_key, value: unknown) =>
+  const distinct: unknown[] = [];
+  const keys = column.type.typeId === Type.Utf8 ? column.data.flatMap(textKeys) : [...column];
+  const codes = new Int32Array(keys.length).map((_, row) => {
+    const code = codeOf.get(keys[row]);
+    if (code !== undefined) return code;
+    codeOf.set(keys[row], distinct.length);
+    return distinct.push(column.at(row)) - 1;
+  });
+  const labels = JSON.stringify(distinct, (_key, value: unknown) =>
     // A list of numbers arrives as a typed array.
     ArrayBuffer.isView(value) ? Object.values(value) : value,
   );
   return { labels, codes };
+}
+
+/** Each text's bytes as a string. One decoding a batch is several times quicker than one a row. */
+function textKeys(batch: Batch<unknown>): (string | null)[] {
+  const bytes = new TextDecoder('latin1').decode(batch.values as Uint8Array);
+  const offsets = batch.offsets as Int32Array;
+  return Array.from({ length: batch.length }, (_, row) =>
+    batch.nullCount === 0 || batch.isValid(row)
+      ? bytes.slice(offsets[row], offsets[row + 1])
+      : null,
+  );
 }

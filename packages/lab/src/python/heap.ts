@@ -5,8 +5,8 @@ const BLOCK_BYTES = 1024 * 1024;
 
 /**
  * A copy of all of Python's state, to write back before each run. This holds only while JavaScript
- * keeps nothing that points into a newer heap: after a save no native module may load, and only
- * strings and numbers may cross between the two languages.
+ * keeps nothing that points into a newer heap: after a save, only strings and numbers may cross
+ * between the two languages.
  */
 export class HeapCopy {
   private readonly blocks: Uint8Array[] = [];

@@ -6,6 +6,7 @@ import { readColumns, type SourceColumn } from './columns';
 import { saveFiles } from './file-system';
 import { HeapCopy } from './heap';
 import { startInterpreter } from './interpreter';
+import { interruptOnce } from './interrupt';
 import { setTimeZoneToUtc } from './time-zone';
 
 /** harness/__init__.py */
@@ -58,16 +59,24 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
     loadTablesFor(code);
     heap.reset();
     control.startClock();
-    let answer: string;
+    const interrupted = interruptOnce(interpreter.pyodide, control.isOverdue);
+    const outcome = execute(
+      JSON.stringify({ code, variant, rowOrder, limits: LAB_LIMITS }),
+      control,
+    );
+    return interrupted() ? { kind: 'timeout', printed: outcome.printed } : outcome;
+  }
+
+  function execute(request: string, control: RunControl): RunOutcome {
     try {
-      answer = runInHarness(JSON.stringify({ code, variant, rowOrder, limits: LAB_LIMITS }));
+      const answer = runInHarness(request);
+      const swollen = interpreter.memory.buffer.byteLength > SWOLLEN_HEAP_BYTES;
+      if (swollen || !restoreFiles()) control.retire();
+      return JSON.parse(answer) as RunOutcome;
     } catch (error) {
       control.retire();
       return outcomeOfFatal(error);
     }
-    const swollen = interpreter.memory.buffer.byteLength > SWOLLEN_HEAP_BYTES;
-    if (swollen || !restoreFiles()) control.retire();
-    return JSON.parse(answer) as RunOutcome;
   }
 
   return { load, warmUp, run };
@@ -79,11 +88,13 @@ function tablesNamedIn(code: string, tables: readonly ArrowTable[]): readonly Ar
   return tables.filter(({ name }) => words.has(name));
 }
 
-/** Two faults of the code end the interpreter itself. Anything else is ours, and is thrown on. */
+/** What the harness cannot catch. Anything else is a fault of ours, and is thrown on. */
 function outcomeOfFatal(error: unknown): RunOutcome {
-  if (error instanceof Error && /call stack|too much recursion/i.test(error.message)) {
+  if (!(error instanceof Error)) throw error;
+  if (error.message.includes('KeyboardInterrupt')) return { kind: 'timeout' };
+  if (/call stack|too much recursion/i.test(error.message)) {
     return { kind: 'error', text: 'RecursionError: maximum recursion depth exceeded' };
   }
-  if (error instanceof Error && error.name === 'Exit') return { kind: 'error', text: 'SystemExit' };
+  if (error.name === 'Exit') return { kind: 'error', text: 'SystemExit' };
   throw error;
 }

@@ -2,12 +2,11 @@ import { loadPyodide, type PyodideAPI } from 'pyodide';
 import 'pyodide/pyodide.asm.js';
 
 import type { RuntimeFiles } from '../worker/runtime';
-import { installLibrary, PYTHON_FILES, type LibraryIndex } from './library';
+import { inflate, installLibrary, PYTHON_FILES, unpack, type LibraryIndex } from './library';
+import { compileNativeModules, linkNativeModules, type Linker } from './native-modules';
 
-interface EmscriptenModule {
+interface EmscriptenModule extends Linker {
   _sbrk: (increment: number) => number;
-  /** The linker's table of symbols and their addresses. */
-  GOT: Record<string, { value: number }>;
 }
 
 declare global {
@@ -41,7 +40,11 @@ export async function startInterpreter(files: RuntimeFiles): Promise<Interpreter
   const created = supplyMemory(memory);
   answerFetch(files.bytes(PYTHON_FILES.interpreter));
 
-  const pyodide = await loadPyodide({
+  const library = unpack(files.bytes(PYTHON_FILES.library), index.library);
+  const compiling = unpack(files.bytes(PYTHON_FILES.native), index.native).then(
+    compileNativeModules,
+  );
+  const loading = loadPyodide({
     indexURL: INDEX_URL,
     lockFileContents: { info: index.info, packages: {} },
     jsglobals: {},
@@ -50,13 +53,11 @@ export async function startInterpreter(files: RuntimeFiles): Promise<Interpreter
     stdin: () => null,
     stdout: () => undefined,
     stderr: () => undefined,
-    fsInit: (fs) => {
-      installLibrary(fs, files.bytes(PYTHON_FILES.library), index);
-      return Promise.resolve();
-    },
+    fsInit: async (fs) => installLibrary(fs, await library),
   });
+  const [pyodide, nativeModules] = await Promise.all([loading, compiling]);
   const module = await created;
-  skipResolvedSymbols(module.GOT);
+  linkNativeModules(module, nativeModules);
   return { pyodide, memory, heapEnd: () => module._sbrk(0) };
 }
 
@@ -74,17 +75,7 @@ function supplyMemory(wasmMemory: WebAssembly.Memory): Promise<EmscriptenModule>
 
 /** The loader fetches the interpreter, and a zipped standard library that ours makes needless. */
 function answerFetch(interpreter: Uint8Array<ArrayBuffer>): void {
-  const wasm = new Response(interpreter, { headers: { 'content-type': 'application/wasm' } });
+  const wasm = inflate(interpreter, { headers: { 'content-type': 'application/wasm' } });
   globalThis.fetch = (url) =>
     Promise.resolve(url instanceof URL && url.pathname.endsWith('.wasm') ? wasm : new Response());
-}
-
-/**
- * After each of some fifty native modules, the linker searches its whole table for unresolved
- * symbols: a sixth of the start. Moved to the table's prototype, symbols are found but not searched.
- */
-function skipResolvedSymbols(symbols: EmscriptenModule['GOT']): void {
-  const resolved = Object.entries(symbols).filter(([, address]) => address.value !== 0);
-  for (const [name] of resolved) Reflect.deleteProperty(symbols, name);
-  Object.setPrototypeOf(symbols, Object.fromEntries(resolved));
 }

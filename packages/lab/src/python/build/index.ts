@@ -1,12 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { loadPyodide, type Lockfile } from 'pyodide';
 
 import { packageFolder, readWheels } from './wheels';
-import { PYTHON_FILES, type LibraryIndex } from '../library';
+import { PYTHON_FILES, type LibraryIndex, type PackIndex } from '../library';
 
-/** The interpreter, and one pack of every module that it may import, compiled ahead. */
+/** The interpreter, and every module that it may import, compiled ahead. */
 export async function buildPythonFiles(): Promise<Record<string, Uint8Array>> {
   const folder = packageFolder('pyodide');
   const lock = JSON.parse(await readFile(join(folder, 'pyodide-lock.json'), 'utf8')) as Lockfile;
@@ -24,14 +25,17 @@ export async function buildPythonFiles(): Promise<Record<string, Uint8Array>> {
   }
   pyodide.runPython(await readFile(join(import.meta.dirname, 'pack.py'), 'utf8'));
 
-  const sizes = FS.readFile('/build/sizes.json', { encoding: 'utf8' });
+  const indexOf = (pack: string): PackIndex =>
+    JSON.parse(FS.readFile(`/build/${pack}.json`, { encoding: 'utf8' })) as PackIndex;
   const index: LibraryIndex = {
     info: lock.info,
-    sizes: JSON.parse(sizes) as LibraryIndex['sizes'],
+    library: indexOf('library'),
+    native: indexOf('native'),
   };
   return {
-    [PYTHON_FILES.interpreter]: await readFile(join(folder, 'pyodide.asm.wasm')),
-    [PYTHON_FILES.library]: FS.readFile('/build/library.bin'),
+    [PYTHON_FILES.interpreter]: gzipSync(await readFile(join(folder, 'pyodide.asm.wasm'))),
+    [PYTHON_FILES.library]: gzipSync(FS.readFile('/build/library.bin')),
+    [PYTHON_FILES.native]: gzipSync(FS.readFile('/build/native.bin')),
     [PYTHON_FILES.index]: new TextEncoder().encode(JSON.stringify(index)),
   };
 }

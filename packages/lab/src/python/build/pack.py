@@ -1,4 +1,4 @@
-"""Packs the standard library, the wheels and the harness into one file, as bytecode."""
+"""Packs the standard library, the wheels and the harness, with their source compiled to bytecode."""
 
 import json
 import marshal
@@ -18,7 +18,7 @@ LEFT_OUT = re.compile(
       /tests/ | /conftest\.py$ | \.dist-info/
     | ^numpy/(f2py|_pyinstaller|random/_examples)/
     | \.(pyi|pxd|pyx|h|c|a)$
-    # Every native module that ships is loaded at the start, and no lab has a use for these.
+    # Every native module that ships is linked at the start, and no lab has a use for these.
     | /(lapack_lite|sas|byteswap)\.[^/]+\.so$
     """,
     re.VERBOSE,
@@ -50,11 +50,18 @@ def compiled(path: str, content: bytes) -> File:
     return f"{path}c", MAGIC_NUMBER + bytes(12) + marshal.dumps(code)
 
 
+def write_pack(name: str, files: dict[str, bytes]) -> None:
+    index = [(path, len(content)) for path, content in files.items()]
+    (BUILD / f"{name}.json").write_text(json.dumps(index))
+    (BUILD / f"{name}.bin").write_bytes(b"".join(files.values()))
+
+
 def main() -> None:
     files = dict(compiled(path, content) for path, content in source_files())
-    sizes = [(path, len(content)) for path, content in files.items()]
-    (BUILD / "library.bin").write_bytes(b"".join(files.values()))
-    (BUILD / "sizes.json").write_text(json.dumps(sizes))
+    native = {path: content for path, content in files.items() if path.endswith(".so")}
+    write_pack("native", native)
+    # A native module is linked ahead, and needs only an empty file for `import` to find.
+    write_pack("library", files | dict.fromkeys(native, b""))
 
 
 main()

@@ -6,10 +6,6 @@ import io
 import sys
 from typing import NoReturn
 
-# The only native modules that pandas may leave unloaded. None can load once the heap is saved.
-import numpy.fft
-import numpy.random
-
 JAVASCRIPT_BRIDGES = {"js", "pyodide", "pyodide_js"}
 
 
