@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { LOGO_GRID, LOGO_STONES } from '@datacairn/core/brand';
@@ -26,14 +26,17 @@ const IMAGES: Record<string, BrandImage> = {
   'favicon.png': { pixels: 48, margin: -3 },
 };
 
-function drawLogo({ pixels, margin, background }: BrandImage): Buffer {
+function logoSvg(margin: number): string {
   const side = LOGO_GRID + 2 * margin;
   const stones = LOGO_STONES.map(
     ({ x, y, width, height, rx, fill }) =>
       `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" fill="${fill}"/>`,
   );
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-margin} ${-margin} ${side} ${side}">${stones.join('')}</svg>`;
-  return new Resvg(svg, {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-margin} ${-margin} ${side} ${side}">${stones.join('')}</svg>`;
+}
+
+function drawLogo({ pixels, margin, background }: BrandImage): Buffer {
+  return new Resvg(logoSvg(margin), {
     background,
     fitTo: { mode: 'width', value: pixels },
     font: { loadSystemFonts: false },
@@ -42,8 +45,11 @@ function drawLogo({ pixels, margin, background }: BrandImage): Buffer {
     .asPng();
 }
 
-/** Makes the files that Metro bundles but that are not source. */
-export async function buildAppAssets(): Promise<void> {
+/** Draws the icons, and puts the web page where Expo looks for it in this workspace. */
+export async function buildAppAssets(workspace: string): Promise<void> {
+  const page = await readFile(path.join(APP_WORKSPACE, 'page.html'), 'utf8');
+  await mkdir(path.join(workspace, 'public'), { recursive: true });
+  await writeFile(path.join(workspace, 'public/index.html'), page.replace('%LOGO%', logoSvg(0)));
   await mkdir(BRAND_IMAGES, { recursive: true });
   await Promise.all(
     Object.entries(IMAGES).map(([name, image]) =>

@@ -1,9 +1,8 @@
 import { directionOf, languageOf, localise, type LocalisedText } from '@datacairn/core/locale';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 
-import { LeftToRight } from '@/components/ui/LeftToRight';
+import { Directed } from '@/components/ui/Directed';
 import { useLocale } from '@/src/i18n/use-locale';
 
 import { ExampleContext, ProseContext, type Prose, type RenderExample } from './prose';
@@ -27,9 +26,8 @@ export function Markdown({
   const locale = useLocale();
   const [source, language] =
     typeof text === 'string' ? [text, locale] : [localise(text, locale), languageOf(text, locale)];
-  const Frame = directionOf(language) === 'ltr' ? LeftToRight : View;
   return (
-    <Frame>
+    <Directed direction={directionOf(language)}>
       <ProseContext value={{ language, variant, typeface }}>
         <ExampleContext value={renderExample}>
           <MarkdownDisplay markdownit={PARSER} rules={RULES}>
@@ -37,6 +35,6 @@ export function Markdown({
           </MarkdownDisplay>
         </ExampleContext>
       </ProseContext>
-    </Frame>
+    </Directed>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
 import { useDirection } from '@/src/i18n/use-locale';
 
+import { Directed } from './Directed';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,7 +28,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <View dir={direction} className="flex-1 items-center justify-center">
+        <Directed direction={direction} className="flex-1 items-center justify-center">
           <View
             aria-hidden
             className="absolute inset-0 bg-black/60"
@@ -48,7 +49,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
               {children}
             </ScrollView>
           </View>
-        </View>
+        </Directed>
       </KeyboardAvoidingView>
     </Modal>
   );

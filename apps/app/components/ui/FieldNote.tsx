@@ -18,12 +18,12 @@ export function FieldNote({
 }): ReactNode {
   useAnnouncement(error);
   return (
-    <View id={id} aria-live="polite" className="flex-row items-center gap-2 px-1">
+    <View id={id} aria-live="polite" className="max-w-full flex-row items-center gap-2 px-1">
       {error !== undefined && <Icon name="alert-circle" size={16} colour="danger" />}
       {(error ?? hint) !== undefined && (
         <Text
           variant="small"
-          className={error === undefined ? 'flex-1 text-ink-muted' : 'flex-1 text-danger'}
+          className={error === undefined ? 'shrink text-ink-muted' : 'shrink text-danger'}
         >
           {error ?? hint}
         </Text>

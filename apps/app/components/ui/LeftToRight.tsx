@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ViewProps } from 'react-native';
 
-const NATIVE_DIRECTION = Platform.select<ViewStyle>({ native: { direction: 'ltr' } });
+import { Directed } from './Directed';
 
 /** For code, grids, axes and codes, which never mirror. */
-export function LeftToRight({ style, ...rest }: ViewProps): ReactNode {
-  return <View dir="ltr" style={[NATIVE_DIRECTION, style]} {...rest} />;
+export function LeftToRight(props: ViewProps): ReactNode {
+  return <Directed direction="ltr" {...props} />;
 }

@@ -32,6 +32,9 @@ const VARIANTS = {
   code: { size: 'text-[0.8125rem] leading-[1.375rem]', typeface: 'mono' },
 } satisfies Record<string, TextStyle>;
 
+// Joined glyphs would hide from a learner which keys make >= or !=.
+const UNJOINED_GLYPHS: NativeTextProps['style'] = { fontVariant: ['no-contextual'] };
+
 export type TextVariant = keyof typeof VARIANTS;
 
 export interface TextProps extends NativeTextProps {

@@ -1,9 +1,9 @@
-html {
-  background: var(--page);
+body {
+  color-scheme: light;
   -webkit-font-smoothing: antialiased;
 }
 
-html.dark {
+.dark body {
   color-scheme: dark;
 }
 

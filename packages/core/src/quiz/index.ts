@@ -21,3 +21,11 @@ export function scoreAnswers<Question extends KeyedQuestion>(
   const right = questions.length - missed.length;
   return { score: right === 0 ? 0 : Math.floor((100 * right) / questions.length), missed };
 }
+
+export function isAnswered({ id }: { id: string }, answers: Answers): boolean {
+  return (answers[id] ?? []).length > 0;
+}
+
+export function countAnswered(questions: readonly { id: string }[], answers: Answers): number {
+  return questions.filter((question) => isAnswered(question, answers)).length;
+}

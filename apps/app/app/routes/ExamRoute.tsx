@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { CourseGate } from '@/components/features/course/CourseGate';
+import { ExamScreen } from '@/components/features/exam/ExamScreen';
+import type { RouteProps } from '@/src/types/routes';
+
+export function ExamRoute({ route: { params } }: RouteProps<'Exam'>): ReactNode {
+  return <CourseGate slug={params.course}>{(course) => <ExamScreen course={course} />}</CourseGate>;
+}

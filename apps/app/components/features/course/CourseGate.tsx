@@ -1,0 +1,30 @@
+import type { Course } from '@datacairn/core/api';
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/boundary/NotFoundScreen';
+import { PaywallScreen } from '@/components/features/paywall/PaywallScreen';
+import { SimplePage } from '@/components/layout/SimplePage';
+import { QueryState } from '@/components/ui/QueryState';
+import { useCatalogue } from '@/src/queries/catalogue';
+import { useCourse } from '@/src/queries/course';
+
+interface CourseGateProps {
+  slug: string;
+  children: (course: Course) => ReactNode;
+}
+
+/** Loads a course for the screens inside it, or shows why it cannot be opened. */
+export function CourseGate({ slug, children }: CourseGateProps): ReactNode {
+  const catalogue = useCatalogue();
+  const listed = catalogue.data?.courses.find((course) => course.slug === slug);
+  const course = useCourse(listed?.locked ? undefined : listed?.id);
+
+  if (listed?.locked) return <PaywallScreen courseSlug={slug} />;
+  if (course.data) return children(course.data);
+  if (catalogue.data && !listed && !catalogue.isFetching) return <NotFoundScreen />;
+  return (
+    <SimplePage>
+      <QueryState query={listed ? course : catalogue} />
+    </SimplePage>
+  );
+}

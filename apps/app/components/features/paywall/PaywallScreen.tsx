@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Logo } from '@/components/brand/Logo';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollArea } from '@/components/layout/ScrollArea';
+import { ActionFill } from '@/components/ui/ActionFill';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useGoBack } from '@/src/hooks/use-go-back';
+import { useScrollReset } from '@/src/hooks/use-scroll-reset';
+import { useHasPro } from '@/src/queries/entitlement';
+
+import { Membership } from './components/Membership';
+import { Offer } from './components/Offer';
+import { useCheckout } from './hooks/use-checkout';
+import { useWantedCourse } from './hooks/use-wanted-course';
+
+interface PaywallScreenProps {
+  courseSlug: string | undefined;
+  /** Set on the way back from the checkout. */
+  outcome?: string;
+}
+
+export function PaywallScreen({ courseSlug, outcome }: PaywallScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const hasPro = useHasPro();
+  const checkout = useCheckout(outcome);
+  const course = useWantedCourse(courseSlug, outcome !== undefined);
+  const scrollView = useScrollReset(checkout.state);
+
+  return (
+    <Screen>
+      <ScrollArea ref={scrollView} width="text">
+        <View className="overflow-hidden rounded-card border border-line bg-card">
+          <View className="items-center gap-2 bg-action px-6 py-7">
+            <ActionFill radius={0} />
+            <IconButton
+              icon="x"
+              colour="white"
+              label={t('common.close')}
+              className="absolute end-3 top-3 bg-black/20 web:!outline-white"
+              onPress={goBack}
+            />
+            <View className="mb-2 h-[80px] w-[80px] -rotate-6 items-center justify-center rounded-input bg-white">
+              <Logo size={56} />
+            </View>
+            <Text variant="hero" heading={1} className="text-center text-white">
+              {t('paywall.title')}
+            </Text>
+            <Text className="text-center text-white">{t('paywall.lead')}</Text>
+          </View>
+          <View className="gap-5 p-5 md:p-8">
+            {hasPro ? (
+              <Membership course={course} />
+            ) : (
+              <Offer course={course} checkout={checkout} />
+            )}
+          </View>
+        </View>
+      </ScrollArea>
+    </Screen>
+  );
+}

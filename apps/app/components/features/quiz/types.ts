@@ -1,0 +1,5 @@
+/** Where a passed quiz leads. */
+export interface Onward {
+  label: string;
+  onPress: () => void;
+}
