@@ -1,13 +1,12 @@
 import { openFrame, type OpenPage } from '@datacairn/lab/host';
 import { ENGINE_MANIFEST } from '@/generated/engine-manifest';
 import { labFolder } from '@/src/storage/lab-files';
-import type { Bytes } from '@/src/storage/types';
 import { frameContainer } from './EngineHost';
 
-async function readFile(sha256: string): Promise<Bytes> {
+async function readFile(sha256: string): Promise<Blob> {
   const bytes = await labFolder.readBytes(sha256);
   if (!bytes) throw new Error('A file of the lab is no longer on this device.');
-  return bytes;
+  return new Blob([bytes]);
 }
 
 export const openPage: OpenPage = ({ statusChanged }) => {

@@ -1,12 +1,12 @@
 import type { LaunchWorker } from './launcher';
-import type { Bytes, Dataset } from './types';
+import type { Dataset } from './types';
 import type { DecoderApi } from '../worker/protocol';
 import type { ArrowTable } from '../worker/runtime';
 
 /** Decodes in a worker of its own, which runs beside an engine's start and then frees its memory. */
 export async function decodeTables(
   dataset: Dataset,
-  readParquet: (sha256: string) => Promise<Bytes>,
+  readParquet: (sha256: string) => Promise<Blob>,
   launch: LaunchWorker,
 ): Promise<ArrowTable[]> {
   const decoder = await launch<DecoderApi>('parquet', {});

@@ -1,7 +1,6 @@
 import type { WorkerApi } from '../worker/protocol';
 import { fileNamed, SCRIPT_FILE, type EngineFile, type EnginePart } from './manifest';
 import { connect, type Channel, type Remote } from './rpc';
-import type { Bytes } from './types';
 
 export interface WorkerHandle extends Channel {
   onError: (listener: (error: Error) => void) => void;
@@ -11,8 +10,9 @@ export interface WorkerHandle extends Channel {
 /** All that differs between the engine page and Node. */
 export interface Platform {
   filesOf: (part: EnginePart) => EngineFile[] | Promise<EngineFile[]>;
-  read: (file: EngineFile) => Promise<Bytes>;
-  spawn: (script: Bytes) => WorkerHandle | Promise<WorkerHandle>;
+  /** A blob passes between frames and workers without its bytes being copied. */
+  read: (file: EngineFile) => Promise<Blob>;
+  spawn: (script: Blob) => WorkerHandle | Promise<WorkerHandle>;
 }
 
 export interface StartedWorker<Api extends object> {
@@ -26,13 +26,17 @@ export type LaunchWorker = <Api extends object>(
   events: object,
 ) => Promise<StartedWorker<Api>>;
 
+function compile(wasm: Blob): Promise<WebAssembly.Module> {
+  const headers = { 'content-type': 'application/wasm' };
+  return WebAssembly.compileStreaming(new Response(wasm, { headers }));
+}
+
 export function createLauncher(platform: Platform): LaunchWorker {
   const compiled = new Map<string, WebAssembly.Module>();
 
-  async function contentOf(file: EngineFile): Promise<Bytes | WebAssembly.Module> {
+  async function contentOf(file: EngineFile): Promise<Blob | WebAssembly.Module> {
     if (!file.name.endsWith('.wasm')) return platform.read(file);
-    const module =
-      compiled.get(file.sha256) ?? (await WebAssembly.compile(await platform.read(file)));
+    const module = compiled.get(file.sha256) ?? (await compile(await platform.read(file)));
     compiled.set(file.sha256, module);
     return module;
   }
@@ -48,9 +52,10 @@ export function createLauncher(platform: Platform): LaunchWorker {
     };
     worker.onError(end);
     try {
-      const others = files.filter((file) => file !== script);
-      await Promise.all(others.map(async (file) => api.addFile(file.name, await contentOf(file))));
-      await api.start();
+      const contents = files
+        .filter((file) => file !== script)
+        .map(async (file) => [file.name, await contentOf(file)] as const);
+      await api.start(new Map(await Promise.all(contents)));
     } catch (error) {
       end();
       throw error;

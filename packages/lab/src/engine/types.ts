@@ -1,7 +1,5 @@
 import type { DataVariant, LabLanguage, RunOutcome } from '@datacairn/core/check';
 
-export type Bytes = Uint8Array<ArrayBuffer>;
-
 /** A table's two Parquet files, each named by its SHA-256. */
 export interface DatasetTable {
   name: string;

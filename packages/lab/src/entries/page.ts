@@ -4,11 +4,10 @@ import { LAB_LIMITS } from '@datacairn/core/check';
 import { decodeTables } from '../engine/decode-tables';
 import { createEngine } from '../engine/engine';
 import { createLauncher, type WorkerHandle } from '../engine/launcher';
-import type { Bytes } from '../engine/types';
 import { windowChannel } from '../page/channels';
 import { servePage, type FrameHostApi } from '../page/protocol';
 
-function spawn(script: Bytes): WorkerHandle {
+function spawn(script: Blob): WorkerHandle {
   const url = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
   const worker = new Worker(url);
   return {

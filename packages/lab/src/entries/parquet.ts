@@ -8,7 +8,10 @@ import { serveWorker } from '../worker/shell';
 const BATCH_ROWS = 65_536;
 
 const api: DecoderApi = {
-  toArrow: (parquet) => readParquet(parquet, { batchSize: BATCH_ROWS }).intoIPCStream(),
+  toArrow: async (parquet) =>
+    readParquet(new Uint8Array(await parquet.arrayBuffer()), {
+      batchSize: BATCH_ROWS,
+    }).intoIPCStream(),
 };
 
 serveWorker((files) => initParquet({ module_or_path: files.module(MODULE_FILE) }), api);

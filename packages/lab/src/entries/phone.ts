@@ -1,8 +1,7 @@
 /**
  * The page of a phone's web view. It alone may read files: it holds the same sandboxed frame as the
- * web app, hands it the bytes that it asks for, and passes the app's calls on.
+ * web app, hands it the files that it asks for, and passes the app's calls on.
  */
-import type { Bytes } from '../engine/types';
 import { openFrame } from '../host/frame';
 import { textChannel } from '../page/channels';
 import { servePage, type HostApi, type PhoneSettings } from '../page/protocol';
@@ -12,12 +11,12 @@ declare const ReactNativeWebView: { postMessage: (text: string) => void };
 const SHA_256 = /^[0-9a-f]{64}$/;
 
 /** Android's `fetch` refuses `file://`. */
-function readFile(url: string): Promise<Bytes> {
+function readFile(url: string): Promise<Blob> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open('GET', url);
-    request.responseType = 'arraybuffer';
-    request.onload = () => resolve(new Uint8Array(request.response as ArrayBuffer));
+    request.responseType = 'blob';
+    request.onload = () => resolve(request.response as Blob);
     request.onerror = () => reject(new Error(`Could not read ${url}.`));
     request.send();
   });

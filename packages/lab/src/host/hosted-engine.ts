@@ -36,12 +36,10 @@ export class HostedEngine implements LabEngine {
 
   run(request: RunRequest): Promise<RunOutcome> {
     this.lastUsed = request;
-    return this.call((page) =>
-      page.run(request).catch((error: unknown): RunOutcome => {
-        if (error instanceof PageLost) return { kind: 'crashed' };
-        throw error;
-      }),
-    );
+    return this.call((page) => page.run(request)).catch((error: unknown): RunOutcome => {
+      if (error instanceof PageLost) return { kind: 'crashed' };
+      throw error;
+    });
   }
 
   stop(): void {

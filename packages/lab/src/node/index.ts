@@ -29,11 +29,12 @@ export function createNodeEngine(options: NodeEngineOptions = {}): NodeEngine {
   const launch = createLauncher(nodePlatform);
   const scripted = new WeakMap<Dataset['tables'], ArrowTable[]>();
 
+  async function readParquet(sha256: string): Promise<Blob> {
+    return new Blob([await readFile(join(dataDir, `${sha256}.parquet`))]);
+  }
+
   async function readTables(dataset: Dataset): Promise<ArrowTable[]> {
-    return (
-      scripted.get(dataset.tables) ??
-      decodeTables(dataset, (sha256) => readFile(join(dataDir, `${sha256}.parquet`)), launch)
-    );
+    return scripted.get(dataset.tables) ?? decodeTables(dataset, readParquet, launch);
   }
 
   async function datasetFromSql(dataScript: string, twinScript = dataScript): Promise<Dataset> {

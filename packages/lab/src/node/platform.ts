@@ -7,16 +7,15 @@ import { buildPart } from '../build/parts';
 import { DIST_DIR } from '../build/paths';
 import type { Platform, WorkerHandle } from '../engine/launcher';
 import type { EngineFile, EnginePart } from '../engine/manifest';
-import type { Bytes } from '../engine/types';
 
 const builtParts: Partial<Record<EnginePart, Promise<EngineFile[]>>> = {};
 let workerScope: Promise<Buffer> | undefined;
 
-async function spawn(script: Bytes): Promise<WorkerHandle> {
+async function spawn(script: Blob): Promise<WorkerHandle> {
   workerScope ??= bundle('node/worker-scope.ts', { format: 'esm' });
   const url = new URL(`data:text/javascript;base64,${(await workerScope).toString('base64')}`);
   // No `execArgv`: the thread needs none of the TypeScript loaders that started this process.
-  const worker = new Worker(url, { workerData: script, execArgv: [] });
+  const worker = new Worker(url, { workerData: await script.text(), execArgv: [] });
   return {
     post: (message, transfer) => worker.postMessage(message, transfer),
     listen: (receive) => void worker.on('message', receive),
@@ -27,6 +26,6 @@ async function spawn(script: Bytes): Promise<WorkerHandle> {
 
 export const nodePlatform: Platform = {
   filesOf: (part) => (builtParts[part] ??= buildPart(part)),
-  read: (file) => readFile(join(DIST_DIR, file.path)),
+  read: async (file) => new Blob([await readFile(join(DIST_DIR, file.path))]),
   spawn,
 };

@@ -10,7 +10,7 @@ let duckDb: Promise<DuckDb> | undefined;
 
 async function start(): Promise<DuckDb> {
   const wasm = await nodePlatform.read(fileNamed(MODULE_FILE, await nodePlatform.filesOf('sql')));
-  return startDuckDb(await WebAssembly.compile(wasm), NODE_RUNTIME);
+  return startDuckDb(await WebAssembly.compile(await wasm.arrayBuffer()), NODE_RUNTIME);
 }
 
 export async function tablesFromScripts(data: string, twin: string): Promise<ArrowTable[]> {

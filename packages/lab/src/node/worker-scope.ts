@@ -19,4 +19,4 @@ const scope = {
 
 Object.defineProperties(globalThis, Object.getOwnPropertyDescriptors(scope));
 Reflect.deleteProperty(globalThis, 'process');
-runInThisContext(new TextDecoder().decode(workerData as Uint8Array));
+runInThisContext(workerData as string);

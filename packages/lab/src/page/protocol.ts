@@ -1,6 +1,6 @@
 import type { EngineManifest } from '../engine/manifest';
 import { connect, type Channel, type Remote } from '../engine/rpc';
-import type { Bytes, LabEngine, StatusListener } from '../engine/types';
+import type { LabEngine, StatusListener } from '../engine/types';
 
 export interface PageApi extends Pick<LabEngine, 'prepare' | 'run'> {
   stop: () => void | Promise<void>;
@@ -19,7 +19,7 @@ export interface FrameSettings {
 }
 
 export interface FrameHostApi extends HostApi<FrameSettings> {
-  readFile: (sha256: string) => Promise<Bytes>;
+  readFile: (sha256: string) => Promise<Blob>;
 }
 
 export interface PhoneSettings {

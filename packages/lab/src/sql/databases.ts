@@ -26,6 +26,9 @@ const CLOCK_MACROS = Object.entries({
   .map(([name, body]) => `CREATE MACRO ${quoteName(name)}() AS ${body};`)
   .join('');
 
+/** Uncompressed, and straight into the file without passing through the log. */
+const QUICK_WRITES = `SET force_compression = 'uncompressed'; SET checkpoint_threshold = '0B';`;
+
 const LOCK = `
   SET temp_directory = '';
   SET enable_external_access = false;
@@ -71,13 +74,21 @@ export class Databases {
     // Only with direct I/O does DuckDB take an empty file for a new database.
     const config = { path, accessMode: DuckDBAccessMode.READ_WRITE, useDirectIO: true };
     const connection = openDatabase(bindings, config);
-    bindings.runQuery(connection, `SET force_compression = 'uncompressed'; ${CLOCK_MACROS}`);
-    if (rowOrder) bindings.runQuery(connection, "ATTACH ':memory:' AS stored; USE stored");
-    for (const [index, { name, [variant]: arrow }] of this.tables.entries()) {
-      bindings.insertArrowFromIPCStream(connection, arrow, { name, create: true });
-      if (rowOrder) bindings.runQuery(connection, reorderedCopy(name, rowOrder, index));
+    const execute = (sql: string): unknown => bindings.runQuery(connection, sql);
+    const insertTables = (): void => {
+      for (const { name, [variant]: arrow } of this.tables) {
+        bindings.insertArrowFromIPCStream(connection, arrow, { name, create: true });
+      }
+    };
+
+    if (rowOrder) {
+      execute("ATTACH ':memory:' AS stored; USE stored");
+      insertTables();
     }
-    bindings.runQuery(connection, 'CHECKPOINT lab');
+    execute(`USE lab; ${QUICK_WRITES} BEGIN; ${CLOCK_MACROS}`);
+    if (rowOrder) this.tables.forEach(({ name }, i) => execute(reorderedCopy(name, rowOrder, i)));
+    else insertTables();
+    execute('COMMIT; CHECKPOINT');
     bindings.disconnect(connection);
   }
 

@@ -1,4 +1,4 @@
-import { LAB_LIMITS, type Row, type RunOutcome } from '@datacairn/core/check';
+import { LAB_LIMITS, type Row, type RunFailure, type RunOutcome } from '@datacairn/core/check';
 import type { DuckDBBindings } from '@duckdb/duckdb-wasm/blocking';
 import { tableFromIPC, type Field } from '@uwdata/flechette';
 

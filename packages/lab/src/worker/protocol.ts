@@ -1,12 +1,10 @@
 import type { RunOutcome } from '@datacairn/core/check';
 
-import type { Bytes, CodeRun } from '../engine/types';
+import type { CodeRun } from '../engine/types';
 import type { ArrowTable } from './runtime';
 
-/** Every worker is handed its files and then started. */
 export interface WorkerApi {
-  addFile: (name: string, content: Bytes | WebAssembly.Module) => void;
-  start: () => Promise<void>;
+  start: (files: ReadonlyMap<string, Blob | WebAssembly.Module>) => Promise<void>;
 }
 
 export interface RunReply {
@@ -28,5 +26,5 @@ export interface RuntimeEvents {
 }
 
 export interface DecoderApi {
-  toArrow: (parquet: Bytes) => Uint8Array;
+  toArrow: (parquet: Blob) => Promise<Uint8Array>;
 }

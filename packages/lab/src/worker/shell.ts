@@ -1,5 +1,4 @@
 import { connect, type Remote } from '../engine/rpc';
-import type { Bytes } from '../engine/types';
 import type { WorkerApi } from './protocol';
 import type { RuntimeFiles } from './runtime';
 
@@ -31,11 +30,11 @@ export function serveWorker<Events extends object>(
   start: (files: RuntimeFiles) => Promise<unknown>,
   api: object,
 ): Remote<Events> {
-  const received = new Map<string, Bytes | WebAssembly.Module>();
+  const received = new Map<string, ArrayBuffer | WebAssembly.Module>();
   const files: RuntimeFiles = {
     bytes: (name) => {
       const file = received.get(name);
-      if (file instanceof Uint8Array) return file as Bytes;
+      if (file instanceof ArrayBuffer) return new Uint8Array(file);
       throw new Error(`The engine lacks the file ${name}.`);
     },
     module: (name) => {
@@ -45,8 +44,10 @@ export function serveWorker<Events extends object>(
     },
   };
   const lifecycle: WorkerApi = {
-    addFile: (name, content) => void received.set(name, content),
-    start: async () => {
+    start: async (contents) => {
+      for (const [name, content] of contents) {
+        received.set(name, content instanceof Blob ? await content.arrayBuffer() : content);
+      }
       await start(files);
       received.clear();
       removeWaysOut(globalThis);
