@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import type { Certificate } from '@datacairn/core/api';
+import { PRODUCT_NAME } from '@datacairn/core/brand';
 import {
   certificateLayout,
-  ISSUER,
   type CertificateLayout,
   type Shape,
   type TextLine,
@@ -54,7 +54,7 @@ export function certificatePdf(certificate: Certificate, locale: Locale): Promis
     info: {
       Title: `${certificate.issued_name} · ${localise(certificate.course_title, locale)}`,
       Subject: t('certificateDocument.heading'),
-      Author: ISSUER,
+      Author: PRODUCT_NAME,
       CreationDate: new Date(certificate.issued_at),
     },
   });

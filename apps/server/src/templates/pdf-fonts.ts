@@ -7,7 +7,8 @@ import { memoize } from 'es-toolkit';
 const FAMILIES = {
   brand: ['be-vietnam-pro', 'BeVietnamPro'],
   sans: ['noto-sans', 'NotoSans'],
-  arabic: ['noto-sans-arabic', 'NotoSansArabic'],
+  // Noto Sans Arabic builds several letters on one glyph, so its text copies out misspelt.
+  arabic: ['ibm-plex-sans-arabic', 'IBMPlexSansArabic'],
   han: ['noto-sans-sc', 'NotoSansSC'],
   mono: ['jetbrains-mono', 'JetBrainsMono'],
 } as const;

@@ -14,8 +14,21 @@ interface Run {
 
 const bidi = bidiFactory();
 
+const NEEDS_LIGATURE = /ل\p{M}*[اأإآٱ]|لله/u;
+
 /** Marks and joiners must be shaped together with the letter that they follow. */
-const ATTACHED = /\p{M}|\p{Join_Control}/u;
+function staysWith(typeface: Typeface, character: string): boolean {
+  return (
+    /\p{Join_Control}/u.test(character) || (/\p{M}/u.test(character) && draws(typeface, character))
+  );
+}
+
+/** PDF readers copy an Arabic ligature's letters backwards, and take its kerning for spaces. */
+function shaping(typeface: Typeface, text: string): object {
+  return {
+    features: typeface === 'arabic' ? { rlig: NEEDS_LIGATURE.test(text), kern: false } : {},
+  };
+}
 
 function chooseTypefaces(text: string): Typeface[] {
   const characters = text.split('');
@@ -23,8 +36,7 @@ function chooseTypefaces(text: string): Typeface[] {
   let previous: Typeface = 'sans';
   return characters.map((character) => {
     if (isBrand) return 'brand';
-    const staysAttached = ATTACHED.test(character) && draws(previous, character);
-    if (!staysAttached) previous = fallbackTypeface(character) ?? 'sans';
+    if (!staysWith(previous, character)) previous = fallbackTypeface(character) ?? 'sans';
     return previous;
   });
 }
@@ -54,20 +66,19 @@ function textOf({ level, indexes }: Run, text: string): string {
 }
 
 export function drawTextLine(doc: PDFKit.PDFDocument, line: TextLine): void {
-  // Giving `features` makes PDFKit shape the run whole instead of word by word.
-  const options = { features: [], characterSpacing: line.tracking };
   const runs = visualRuns(line).map((run) => {
     const { name, bytes } = fontFile(run.typeface, line.font);
     const text = textOf(run, line.text);
+    const options = { ...shaping(run.typeface, text), characterSpacing: line.tracking };
     const width = doc.registerFont(name, bytes).font(name, line.size).widthOfString(text, options);
-    return { name, text, width };
+    return { name, text, options, width };
   });
 
   const naturalWidth = sumBy(runs, ({ width }) => width);
   const scale = Math.min(1, line.maxWidth / naturalWidth);
   let x = line.align === 'left' ? line.x : line.x - naturalWidth * scale;
   doc.fillColor(line.colour);
-  for (const { name, text, width } of runs) {
+  for (const { name, text, options, width } of runs) {
     doc.font(name, line.size * scale);
     doc.text(text, x, line.y, { ...options, lineBreak: false, baseline: 'alphabetic' });
     x += width * scale;

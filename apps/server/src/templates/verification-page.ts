@@ -1,6 +1,6 @@
 import type { Verification } from '@datacairn/core/api';
-import { LOGO_GRID, LOGO_STONES } from '@datacairn/core/brand';
-import { certificateDate, ISSUER } from '@datacairn/core/certificate';
+import { LOGO_GRID, LOGO_STONES, PRODUCT_NAME } from '@datacairn/core/brand';
+import { certificateDate } from '@datacairn/core/certificate';
 import { directionOf, languageOf, localise, type Locale } from '@datacairn/core/locale';
 import { markup, type Markup } from './html';
 import { translator } from './translate';
@@ -103,11 +103,11 @@ export function verificationPage(
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
-<title>${title} · ${ISSUER}</title>
+<title>${title} · ${PRODUCT_NAME}</title>
 <meta name="robots" content="noindex">
 <meta name="description" content="${description}">
 <meta property="og:type" content="website">
-<meta property="og:site_name" content="${ISSUER}">
+<meta property="og:site_name" content="${PRODUCT_NAME}">
 <meta property="og:title" content="${title}">
 <meta property="og:description" content="${description}">
 <meta property="og:url" content="${publicUrl}/verify/${isValid ? view.code : ''}">
@@ -117,7 +117,7 @@ export function verificationPage(
 ${VERIFICATION_STYLE}
 </head>
 <body>
-<header><a href="/">${LOGO}${ISSUER}</a></header>
+<header><a href="/">${LOGO}${PRODUCT_NAME}</a></header>
 <main>
 <svg class="disc ${tone}" viewBox="0 0 24 24" aria-hidden="true"><path d="${icon}"/></svg>
 <h1 dir="auto">${t(heading)}</h1>

@@ -17,10 +17,12 @@ const CONTOUR_COUNT = 13;
 
 /** From the far ridge to the near one. The card clips what lies outside it. */
 // prettier-ignore
-const RIDGES: readonly { fill: string; opacity: number; skyline: readonly Point[] }[] = [
-  { fill: COLOURS.mint, opacity: 0.1, skyline: [[380, 470], [500, 412], [538, 424], [622, 356], [658, 380], [738, 292], [778, 336], [800, 320], [830, 350]] },
-  { fill: COLOURS.forest, opacity: 0.22, skyline: [[250, 470], [404, 428], [452, 440], [572, 402], [616, 420], [696, 366], [752, 402], [792, 378], [830, 398]] },
-  { fill: COLOURS.forest, opacity: 0.3, skyline: [[10, 470], [10, 446], [130, 432], [236, 448], [330, 438], [500, 452], [650, 428], [722, 440], [830, 416]] },
+const MOUNTAINS: readonly { fill: string; outline: readonly Point[] }[] = [
+  { fill: '#0E9468', outline: [[400, 470], [516, 414], [548, 424], [630, 358], [662, 380], [740, 292], [780, 336], [800, 320], [830, 350], [830, 470]] },
+  { fill: '#0A7F5B', outline: [[740, 292], [780, 336], [830, 392], [830, 470], [770, 470], [738, 372], [748, 340]] },
+  { fill: '#34D399', outline: [[740, 292], [766, 320.6], [752, 316], [744, 328], [731, 316], [712, 323.6]] },
+  { fill: '#05523D', outline: [[270, 470], [414, 430], [462, 440], [582, 402], [622, 420], [698, 368], [752, 402], [792, 378], [830, 398], [830, 470]] },
+  { fill: '#033F30', outline: [[10, 470], [10, 446], [130, 432], [236, 448], [330, 438], [500, 452], [650, 428], [722, 440], [830, 416], [830, 470]] },
 ];
 
 /** Contour lines round a summit, above a mountain range. `place` mirrors them for Arabic. */
@@ -46,11 +48,11 @@ export function scenery(place: (point: Point) => Point): Shape[] {
       opacity,
     };
   });
-  const ridges = RIDGES.map(({ skyline, ...paint }) => ({
-    d: polygon([...skyline, [830, 470] as const].map(place)),
-    ...paint,
+  const mountains = MOUNTAINS.map(({ fill, outline }) => ({
+    d: polygon(outline.map(place)),
+    fill,
   }));
-  return [...contours, ...ridges];
+  return [...contours, ...mountains];
 }
 
 /** The logo on a white tile, since its lowest stone has the card's own colour. */

@@ -1,9 +1,10 @@
 import type { Certificate } from '../api';
+import { PRODUCT_NAME } from '../brand';
 import { directionOf, localise, type Direction, type Locale } from '../locale';
 import { COLOURS, logoTile, scenery } from './artwork';
 import { fitSize, fitText, type FittedText } from './fit-text';
 import { qrCode, roundedRectangle, type Box, type Point } from './paths';
-import { certificateDate, ISSUER } from './sharing';
+import { certificateDate } from './sharing';
 import type { CertificateLayout, TextLine } from './types';
 
 type Wording = 'heading' | 'awardedTo' | 'forPassing' | 'issued' | 'code' | 'verify';
@@ -16,6 +17,8 @@ const PAGE = { width: 841.89, height: 595.28 };
 const CARD: Box = { x: 24, y: 24, width: PAGE.width - 48, height: 436 };
 const MARGIN = 72;
 const TEXT_WIDTH = PAGE.width - 2 * MARGIN;
+/** Keeps the title off the mountains. */
+const COURSE_WIDTH = 600;
 const LOGO: Box = { x: MARGIN, y: 64, width: 46, height: 46 };
 const QR: Box = { x: PAGE.width - MARGIN - 84, y: 484, width: 84, height: 84 };
 
@@ -43,20 +46,22 @@ function draftTexts(certificate: Certificate, locale: Locale, t: TranslateCertif
   const firstLetter = /\p{L}/u.exec(name)?.[0] ?? '';
 
   function eyebrow(text: string, size: number): Omit<Draft, 'y' | 'colour'> {
-    const tracking = directionIn(text) === 'rtl' ? 0 : size / 9;
+    const tracking = directionIn(text) === 'rtl' ? 0 : size / 16;
     return { text: text.toLocaleUpperCase(locale), size, tracking, font: 'bold' };
   }
 
-  function fact(label: string, x: number, maxWidth: number, value: Omit<Draft, 'y'>): Draft[] {
+  function fact(label: string, [x, y]: Point, value: Omit<Draft, 'y' | 'colour'>): Draft[] {
+    const { maxWidth = 220 } = value;
     return [
-      { ...eyebrow(label, 9), x, maxWidth, y: 514, colour: COLOURS.inkMuted },
-      { ...value, x, maxWidth, y: 539 },
+      { ...eyebrow(label, 9), x, y, maxWidth, colour: COLOURS.inkMuted },
+      { colour: COLOURS.ink, ...value, x, y: y + value.size + 6, maxWidth },
     ];
   }
 
   const date = certificateDate(issued_at, locale);
+  const link = { text: url, size: 12, maxWidth: 590, colour: COLOURS.emerald };
   return [
-    { text: ISSUER, x: MARGIN + 60, y: 95, size: 22, font: 'bold', colour: COLOURS.paper },
+    { text: PRODUCT_NAME, x: MARGIN + 60, y: 95, size: 22, font: 'bold', colour: COLOURS.paper },
     { ...eyebrow(t('certificateDocument.heading'), 15), y: 170, colour: COLOURS.paper },
     { text: t('certificateDocument.awardedTo'), y: 210, size: 16, colour: COLOURS.mint },
     ...headline(
@@ -66,27 +71,13 @@ function draftTexts(certificate: Certificate, locale: Locale, t: TranslateCertif
     ),
     { text: t('certificateDocument.forPassing'), y: 332, size: 16, colour: COLOURS.mint },
     ...headline(
-      fitText(course, TEXT_WIDTH, { oneLine: 30, twoLines: 23 }),
+      fitText(course, COURSE_WIDTH, { oneLine: 30, twoLines: 23 }),
       371,
       directionIn(course),
     ),
-    ...fact(t('certificateDocument.issued'), MARGIN, 164, {
-      text: date,
-      size: 15,
-      font: 'bold',
-      colour: COLOURS.ink,
-    }),
-    ...fact(t('certificateDocument.code'), 252, 164, {
-      text: code,
-      size: 16,
-      font: 'mono',
-      colour: COLOURS.ink,
-    }),
-    ...fact(t('certificateDocument.verify'), 432, 240, {
-      text: url,
-      size: 11,
-      colour: COLOURS.emerald,
-    }),
+    ...fact(t('certificateDocument.issued'), [MARGIN, 493], { text: date, size: 16, font: 'bold' }),
+    ...fact(t('certificateDocument.code'), [312, 493], { text: code, size: 16, font: 'mono' }),
+    ...fact(t('certificateDocument.verify'), [MARGIN, 547], link),
   ];
 }
 

@@ -1,7 +1,6 @@
 import type { Certificate } from '../api';
+import { PRODUCT_NAME } from '../brand';
 import { localise, type Locale } from '../locale';
-
-export const ISSUER = 'Datacairn';
 
 /** The fields of a LinkedIn "Licenses & certifications" entry, under LinkedIn's own names. */
 export interface ProfileEntry {
@@ -28,7 +27,7 @@ export function profileEntry(certificate: Certificate, locale: Locale): ProfileE
   const issued = new Date(certificate.issued_at);
   return {
     name: localise(certificate.course_title, locale),
-    organizationName: ISSUER,
+    organizationName: PRODUCT_NAME,
     issueYear: String(issued.getUTCFullYear()),
     issueMonth: String(issued.getUTCMonth() + 1),
     certUrl: certificate.url,
@@ -44,5 +43,5 @@ export function linkedInUrl(entry: ProfileEntry): string {
 /** Plain ASCII, which every file system and mail client keeps. */
 export function certificateFileName({ course_title, code }: Certificate): string {
   const words = course_title.en.match(/[A-Za-z0-9]+/g) ?? [];
-  return `${[ISSUER, ...words, code].join('-')}.pdf`;
+  return `${[PRODUCT_NAME, ...words, code].join('-')}.pdf`;
 }

@@ -1,4 +1,4 @@
-/** The fonts of a certificate's PDF: Be Vietnam Pro, Noto Sans, Noto Sans Arabic, Noto Sans SC. */
+/** The PDF's fonts: Be Vietnam Pro, Noto Sans, IBM Plex Sans Arabic, Noto Sans SC. */
 export type Typeface = 'brand' | 'sans' | 'arabic' | 'han';
 
 function ranges(list: string): number[][] {
@@ -13,7 +13,7 @@ const COVERAGE: Record<Typeface, number[][]> = {
   sans: ranges(
     '20-7e a0-377 384-38a 38c 38e-3a1 3a3-3e1 400-52f 1e00-1eff 2000-2027 202f-2064 20a0-20c0 2100-215f',
   ),
-  arabic: ranges('600-6ff 750-77f 8a0-8ff 200c-200d fb50-fbc2 fe76-fefc'),
+  arabic: ranges('606-61b 61e-6a1 6a3-6ff 750-77f fe76-fefc'),
   han: ranges('3000-303f 3041-3096 3099-30ff 3400-4db5 4e00-9fef ff01-ff9f'),
 };
 
@@ -24,7 +24,7 @@ export function draws(typeface: Typeface, character: string): boolean {
   return COVERAGE[typeface].some(([first = 0, last = first]) => point >= first && point <= last);
 }
 
-/** The Noto font for a character of a line that the brand's font cannot draw whole. */
+/** The font for a character of a line that the brand's font cannot draw whole. */
 export function fallbackTypeface(character: string): Typeface | undefined {
   return FALLBACK_ORDER.find((typeface) => draws(typeface, character));
 }
