@@ -1,14 +1,13 @@
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 import { exitOnStartFailure, SetupError } from '@datacairn/server';
 import { publishContent } from '@datacairn/server/publishing';
 import { createDatabaseIfMissing, devDatabaseUrl } from '@datacairn/server/test/database';
 import closeWithGrace from 'close-with-grace';
-import { retry } from 'es-toolkit';
 import { execaNode } from 'execa';
 import getPort from 'get-port';
-import { buildAppAssets } from '../../apps/app/scripts/assets';
-import { runExpo } from '../../apps/app/scripts/expo';
 import { startDevStack } from './dev-stack';
+import { BROWSER, PHONE, startMetro } from './metro';
 
 const ROOT = join(import.meta.dirname, '../..');
 
@@ -34,25 +33,9 @@ async function build(script: string): Promise<void> {
     throw new SetupError(`${script} did not finish. Mend what it reports and start again.`);
 }
 
-async function startApp(appUrl: string, serverUrl: string): Promise<void> {
-  await buildAppAssets();
-  const expo = runExpo(
-    join(ROOT, 'dev'),
-    ['start', '--localhost', '--port', new URL(appUrl).port],
-    {
-      env: { EXPO_PUBLIC_SERVER_URL: serverUrl },
-      reject: false,
-    },
-  );
-  void expo.then(({ exitCode }) => process.exit(exitCode));
-
-  // Metro bundles on the first request. Making it now lets that overlap with the content's build.
-  const page = await retry(async () => (await fetch(appUrl)).text(), { delay: 200 });
-  const bundle = /<script src="([^"]+)"/.exec(page)?.[1] ?? '';
-  await (await fetch(new URL(bundle, appUrl))).arrayBuffer();
-}
-
 async function start(): Promise<void> {
+  const { phone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
+  const target = phone ? PHONE : BROWSER;
   const port = await freePort('PORT', 3000);
   const appUrl = `http://localhost:${await freePort('APP_PORT', 8081)}`;
   const databaseUrl = devDatabaseUrl();
@@ -60,7 +43,7 @@ async function start(): Promise<void> {
 
   const stack = await startDevStack({
     databaseUrl,
-    host: 'localhost',
+    host: target.host(),
     port,
     appOrigin: appUrl,
     onMail: ({ to, code }) => {
@@ -79,7 +62,7 @@ async function start(): Promise<void> {
     build('content/tools/build.ts').then(() =>
       publishContent(databaseUrl, join(ROOT, 'content/dist')),
     ),
-    startApp(appUrl, stack.url),
+    startMetro(target, appUrl, stack.url),
   ]);
 
   console.log(`
