@@ -8,3 +8,8 @@ outcomes:
   - Pick the right denominator for a rate
   - Pair each target with a guardrail
 lessons:
+  - metric-trees
+  - definitions-that-hold
+  - ratios-denominators
+  - leading-and-guardrails
+  - targets-and-gaming
