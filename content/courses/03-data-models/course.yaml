@@ -8,3 +8,8 @@ outcomes:
   - Follow relationships from customers to orders to products
   - Read a star schema of facts and dimensions
 lessons:
+  - grain-and-keys
+  - types-and-missing
+  - relationships
+  - normalisation-history
+  - facts-and-dimensions
