@@ -8,3 +8,8 @@ outcomes:
   - Sort and page through results with ties settled
   - Work with NULL, CASE, text and dates
 lessons:
+  - select-calculate
+  - filter-rows
+  - sort-limit
+  - null-case
+  - text-dates
