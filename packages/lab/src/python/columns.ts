@@ -72,7 +72,7 @@ function encodeObjects(column: Column<unknown>): { labels: string; codes: Int32A
 
 /** Each text's bytes as a string. One decoding a batch is several times quicker than one a row. */
 function textKeys(batch: Batch<unknown>): (string | null)[] {
-  const bytes = new TextDecoder('latin1').decode(batch.values as Uint8Array);
+  const bytes = new TextDecoder('latin1').decode(batch.values);
   const offsets = batch.offsets as Int32Array;
   return Array.from({ length: batch.length }, (_, row) =>
     batch.nullCount === 0 || batch.isValid(row)

@@ -11,11 +11,15 @@ interface FileNode {
 
 type OpenFile = Parameters<FileSystem['close']>[0];
 
+const MAX_WRITTEN_BYTES = 64 * 1024 * 1024;
+const ENOSPC = 51;
+
 /**
  * Notes the files as they are, since they live outside the heap. Returns a function that closes
  * and removes what was added, and tells whether that made them the same again.
  */
 export function saveFiles(fs: FileSystem): () => boolean {
+  const renewAllowance = limitWriting(fs);
   const folder = fs.cwd();
   const savedOpen = openFiles(fs);
   const saved = new Map(allNodes(fs).map((node) => [node, { ...node }]));
@@ -37,10 +41,25 @@ export function saveFiles(fs: FileSystem): () => boolean {
     if (nodes.filter(isUnchanged).length < saved.size) return false;
     if (!savedOpen.every((file) => open.includes(file))) return false;
 
+    renewAllowance();
     fs.chdir(folder);
     for (const file of open) if (!savedOpen.includes(file)) fs.close(file);
     for (const node of nodes.reverse()) if (!saved.has(node)) remove(fs, node);
     return true;
+  };
+}
+
+/** Files take memory that the heap's cap does not cover. */
+function limitWriting(fs: FileSystem): () => void {
+  const write = fs.write.bind(fs);
+  let written = 0;
+  fs.write = (stream, buffer, offset, length, ...rest) => {
+    written += length;
+    if (written > MAX_WRITTEN_BYTES) throw new fs.ErrnoError(ENOSPC);
+    return write(stream, buffer, offset, length, ...rest);
+  };
+  return () => {
+    written = 0;
   };
 }
 

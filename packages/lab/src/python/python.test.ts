@@ -177,6 +177,10 @@ describe('every run starts clean', () => {
   });
 
   it.each([
+    [
+      "file = open('big', 'wb')\nwhile True: file.write(bytes(10**7))",
+      { kind: 'error', text: expect.stringContaining('No space left') as string },
+    ],
     ['hoard = []\nwhile True: hoard.append(bytearray(10**7))', { kind: 'out_of_memory' }],
     [
       'import sys\nsys.setrecursionlimit(10**7)\ndef f(n): return list(map(f, [n]))\nf(1)',
@@ -191,6 +195,7 @@ describe('every run starts clean', () => {
 it('ends an endless loop and runs again', async () => {
   const hurried = createNodeEngine({ timeoutMs: 1500 });
   onTestFinished(() => hurried.close());
+  const dataset = await hurried.datasetFromSql(DATA);
   const run = (code: string) => hurried.run({ language: 'python', dataset, code, variant: 'data' });
 
   expect((await run("while True: print('again')")).kind).toBe('timeout');
