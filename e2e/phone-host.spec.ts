@@ -8,17 +8,13 @@ import { PHONE_PAGE, type Dataset } from '@datacairn/lab';
 import { buildEngines, DIST_DIR } from '@datacairn/lab/build';
 import { connectWebView, HostedEngine } from '@datacairn/lab/host';
 import { expect, test, type Page } from '@playwright/test';
-import which from 'which';
 
 import { buildDatasets, parquetPath } from '../content/data';
+import { chromiumLaunchOptions } from './support/chromium';
 
 // Chromium plays the web view: this flag is what Android's `allowFileAccessFromFileURLs` sets.
-test.use({
-  launchOptions: {
-    executablePath: which.sync('chromium'),
-    args: ['--allow-file-access-from-files'],
-  },
-});
+const { args = [], ...chromium } = chromiumLaunchOptions();
+test.use({ launchOptions: { ...chromium, args: [...args, '--allow-file-access-from-files'] } });
 test.describe.configure({ mode: 'serial', timeout: 120_000 });
 
 const SECRET = 'not for learner code';

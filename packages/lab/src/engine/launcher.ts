@@ -44,6 +44,13 @@ export function createLauncher(platform: Platform): LaunchWorker {
   return async <Api extends object>(part: EnginePart, events: object) => {
     const files = await platform.filesOf(part);
     const script = fileNamed(SCRIPT_FILE, files);
+    const contents = Promise.all(
+      files
+        .filter((file) => file !== script)
+        .map(async (file) => [file.name, await contentOf(file)] as const),
+    );
+    // They load while the worker spawns, and a failure is handled where they are awaited.
+    contents.catch(() => undefined);
     const worker = await platform.spawn(await platform.read(script));
     const api = connect<WorkerApi>(worker, events);
     const end = (cause?: Error): void => {
@@ -52,10 +59,7 @@ export function createLauncher(platform: Platform): LaunchWorker {
     };
     worker.onError(end);
     try {
-      const contents = files
-        .filter((file) => file !== script)
-        .map(async (file) => [file.name, await contentOf(file)] as const);
-      await api.start(new Map(await Promise.all(contents)));
+      await api.start(new Map(await contents));
     } catch (error) {
       end();
       throw error;

@@ -26,8 +26,10 @@ const CLOCK_MACROS = Object.entries({
   .map(([name, body]) => `CREATE MACRO ${quoteName(name)}() AS ${body};`)
   .join('');
 
-/** Uncompressed, and straight into the file without passing through the log. */
-const QUICK_WRITES = `SET force_compression = 'uncompressed'; SET checkpoint_threshold = '0B';`;
+/** Only the compression that is cheap to choose, and no detour through the log. */
+const QUICK_WRITES = `
+  SET disabled_compression_methods = 'fsst,rle,alp,alprd';
+  SET checkpoint_threshold = '0B';`;
 
 const LOCK = `
   SET temp_directory = '';
@@ -59,7 +61,7 @@ export class Databases {
 
   private fileOf(rows: Rows): string {
     // One file name in many folders, so that the database is called the same in all of them.
-    const path = `${[rows.variant, ...Object.values(rows.rowOrder ?? {})].join('-')}/lab.db`;
+    const path = `${[rows.variant, ...Object.values<string | number>(rows.rowOrder ?? {})].join('-')}/lab.db`;
     if (!this.files.has(path)) {
       if (this.files.size === MAX_FILES) this.dropFiles();
       this.write(path, rows);
