@@ -8,3 +8,8 @@ outcomes:
   - Put several measures side by side with conditional aggregates
   - Follow medians and percentiles over weeks and months
 lessons:
+  - summaries
+  - groups
+  - having
+  - conditional-aggregates
+  - time-and-quantiles
