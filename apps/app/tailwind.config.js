@@ -14,6 +14,12 @@ module.exports = {
   theme: {
     extend: {
       colors: { ...themed, ...palette.fixed },
+      keyframes: {
+        fade: { from: { opacity: '0' } },
+        rise: { from: { opacity: '0', transform: 'translateY(20px)' } },
+      },
+      animation: { fade: 'fade 250ms ease-out', rise: 'rise 250ms ease-out' },
+      transitionTimingFunction: { spring: 'cubic-bezier(0.3, 1.25, 0.5, 1)' },
       borderRadius: {
         option: '12px',
         panel: '16px',

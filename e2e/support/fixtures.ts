@@ -1,3 +1,5 @@
+import { realpathSync } from 'node:fs';
+
 import {
   test as base,
   expect,
@@ -29,7 +31,7 @@ export const test = base.extend<Fixtures, { site: Site }>({
   site: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const site = await startSite();
+      const site = await startSite(realpathSync(new URL('../../dev/dist', import.meta.url)));
       await use(site);
       await site.close();
     },

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { realpathSync } from 'node:fs';
-import { join } from 'node:path';
 
 import type { ProfileUpdate, Session } from '@datacairn/core/api';
 import type { Lesson } from '@datacairn/core/content';
@@ -10,13 +8,13 @@ import type { Page } from '@playwright/test';
 
 export type Site = Awaited<ReturnType<typeof startSite>>;
 
-/** The real server and the stand-ins, on a database of their own, serving the dev entry's export. */
-export async function startSite() {
+/** The real server and the stand-ins, on a database of their own. */
+export async function startSite(webRoot?: string) {
   const database = await createScratchDatabase(process.env.PUBLISHED_DATABASE_URL);
   const clock = { aheadMs: 0 };
   const stack = await startDevStack({
     databaseUrl: database.url,
-    webRoot: realpathSync(join(import.meta.dirname, '../../dev/dist')),
+    webRoot,
     clock: () => new Date(Date.now() + clock.aheadMs),
   });
   return {

@@ -20,7 +20,7 @@ export function ScrollArea({ width, className, children, ref }: ScrollAreaProps)
     <ScrollView
       ref={ref}
       tabIndex={0}
-      className="flex-1 web:-outline-offset-2"
+      className="flex-1 web:!-outline-offset-2"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom, flexGrow: 1 }}
     >

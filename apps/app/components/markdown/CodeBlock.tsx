@@ -1,6 +1,6 @@
-import { Highlight, type PrismTheme } from 'prism-react-renderer';
+import { Highlight, type PrismTheme, type Token } from 'prism-react-renderer';
 import type { ReactNode } from 'react';
-import { Text as Span, ScrollView } from 'react-native';
+import { Platform, Text as Span } from 'react-native';
 
 import { LeftToRight } from '@/components/ui/LeftToRight';
 import { Text } from '@/components/ui/Text';
@@ -17,35 +17,43 @@ const THEME: PrismTheme = {
   ],
 };
 
-/** Code to read. Lines scroll rather than wrap, since Python's indentation has meaning. */
+const CHARACTER_EMS = 0.6;
+
+/** A line that wraps goes on further in than it began, so that its indentation still reads right. */
+function hangingIndent(line: Token[]): object | undefined {
+  const indent = line
+    .map((token) => token.content)
+    .join('')
+    .search(/\S|$/);
+  const hang = `${(indent + 2) * CHARACTER_EMS}em`;
+  return Platform.select({ web: { paddingStart: hang, textIndent: `-${hang}` } });
+}
+
+/** Code to read. It wraps, since a question's answer may hinge on the end of a line. */
 export function CodeBlock({ code, language }: { code: string; language: string }): ReactNode {
   return (
-    <LeftToRight className="overflow-hidden rounded-panel border border-editor-raised bg-editor">
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        className="web:-outline-offset-2"
-        contentContainerClassName="p-4"
-      >
-        <Highlight code={code.trimEnd()} language={language} theme={THEME}>
-          {({ tokens, getTokenProps }) => (
-            <Text selectable variant="code" className="text-editor-text web:whitespace-pre">
-              {tokens.map((line, row) => (
-                <Span key={row}>
-                  {row > 0 && '\n'}
-                  {line
-                    .filter((token) => !token.empty)
-                    .map((token, index) => (
-                      <Span key={index} style={{ color: getTokenProps({ token }).style?.color }}>
-                        {token.content}
-                      </Span>
-                    ))}
-                </Span>
-              ))}
-            </Text>
-          )}
-        </Highlight>
-      </ScrollView>
+    <LeftToRight className="rounded-panel border border-editor-raised bg-editor p-3 md:p-4">
+      <Highlight code={code.trimEnd()} language={language} theme={THEME}>
+        {({ tokens, getTokenProps }) => (
+          <>
+            {tokens.map((line, row) => (
+              <Text
+                key={row}
+                selectable
+                variant="code"
+                className="text-xs leading-5 text-editor-text md:text-[0.8125rem] md:leading-[1.375rem]"
+                style={hangingIndent(line)}
+              >
+                {line.map((token, index) => (
+                  <Span key={index} style={{ color: getTokenProps({ token }).style?.color }}>
+                    {token.empty ? ' ' : token.content}
+                  </Span>
+                ))}
+              </Text>
+            ))}
+          </>
+        )}
+      </Highlight>
     </LeftToRight>
   );
 }

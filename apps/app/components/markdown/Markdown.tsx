@@ -8,8 +8,8 @@ import { useLocale } from '@/src/i18n/use-locale';
 import { ExampleContext, ProseContext, type Prose, type RenderExample } from './prose';
 import { RULES } from './rules';
 
-// The library's default would turn -- into a dash and (c) into a sign.
-const PARSER = MarkdownIt({ typographer: false });
+// Quotes curl, but -- must not become a dash, nor (c) a sign.
+const PARSER = MarkdownIt({ typographer: true }).disable('replacements');
 
 interface MarkdownProps extends Pick<Prose, 'variant' | 'typeface'> {
   /** Course text, or a string that is already in the interface's language. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '@/components/motion';
 import { useColours } from '@/src/theme/colours';
 
 /** One burst over its parent. */

@@ -6,8 +6,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReducedMotion } from '@/components/motion';
 import { classes } from '@/src/lib/classes';
 import { haptic, type HapticKind } from '@/src/lib/haptics';
 

@@ -3,8 +3,8 @@ import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
+import { Slide } from '@/components/motion';
 import { ActionFill } from '@/components/ui/ActionFill';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +19,6 @@ import { useTabs } from './use-tabs';
 const MAX_WIDTH = 480;
 /** Padding and border, on each side. */
 const INSET = 7;
-const SPRING = { damping: 20, stiffness: 150, mass: 1 };
 
 export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -29,10 +28,6 @@ export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width * 0.9);
   const tabWidth = (width - 2 * INSET) / tabs.length;
   const offset = props.state.index * tabWidth * (useDirection() === 'rtl' ? -1 : 1);
-  const slide = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withSpring(offset, SPRING) }] }),
-    [offset],
-  );
 
   if (useIsKeyboardOpen()) return null;
   return (
@@ -47,9 +42,9 @@ export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
       </View>
       <View className="h-[74px] rounded-[37px] border border-line bg-glass p-[6px]">
         <View className="absolute inset-[6px] flex-row">
-          <Animated.View style={[{ width: tabWidth }, slide]}>
+          <Slide width={tabWidth} offset={offset}>
             <ActionFill />
-          </Animated.View>
+          </Slide>
         </View>
         <View role="tablist" className="flex-1 flex-row">
           {tabs.map(({ key, label, icon, isActive, open }) => (
