@@ -8,3 +8,8 @@ outcomes:
   - Compare groups of customers with set operations
   - Walk category trees and referral chains
 lessons:
+  - subqueries
+  - named-steps
+  - set-operations
+  - recursive-trees
+  - recursive-chains
