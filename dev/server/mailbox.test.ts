@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { startMailbox, type ReceivedMail } from './mailbox';
 import { stackForTests } from './test/stack';
@@ -22,7 +21,7 @@ test("a mail outage is reported, spares the last code and uses up none of the ho
   const email = 'grace@example.test';
   await requestCode(email);
   await mailbox.close();
-  for (const _ of range(6))
+  for (let again = 0; again < 6; again++)
     expect(await requestCode(email)).toMatchObject({ status: 503, code: 'mail_unavailable' });
   expect(
     (await visitor.post('/auth/email/verify', { email, code: mailbox.received(email)[0]?.code }))

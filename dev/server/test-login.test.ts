@@ -1,6 +1,5 @@
 import type { EmailVerify, Session } from '@datacairn/core/api';
 import { Client } from '@datacairn/server/test/client';
-import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { stackForTests } from './test/stack';
 
@@ -24,6 +23,6 @@ test.each([
     const { token, profile } = await tap(learner);
     expect(profile.display_name).toBe(name);
     expect((await new Client(server.app, token).get('/entitlement')).body).toMatchObject({ plan });
-    for (const _ of range(6)) expect((await tap(learner)).profile).toEqual(profile);
+    for (let again = 0; again < 6; again++) expect((await tap(learner)).profile).toEqual(profile);
   },
 );

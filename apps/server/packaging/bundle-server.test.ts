@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
-import { request, type IncomingMessage } from 'node:http';
+import { Agent, request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { createScratchDatabase } from '../src/test/database';
@@ -32,7 +32,9 @@ test('two copies and a publisher start together on an empty database', async () 
 test('a copy that is told to stop first finishes the request in hand', async () => {
   const { url, process, logged } = await release.start();
   const headers = { 'content-type': 'application/json', expect: '100-continue' };
-  const slow = request(`${url}/api/auth/email/verify`, { method: 'POST', headers });
+  // Like a proxy, this client never closes the connection itself.
+  const agent = new Agent({ keepAlive: true });
+  const slow = request(`${url}/api/auth/email/verify`, { method: 'POST', headers, agent });
   await once(slow, 'continue');
 
   process.kill('SIGTERM');

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
 import { systemClock } from './clock';
 import { createGoogleVerifier, GOOGLE } from './gateways/google-verifier';
 import { createSmtpMailer } from './gateways/smtp-mailer';
@@ -16,7 +17,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(settings.mail),
     google: createGoogleVerifier(GOOGLE),
     clock: systemClock,
-    log: { level: 'info' },
+    log: { level: 'info', stream: pino.destination({ sync: false }) },
     webRoot: join(import.meta.dirname, 'web'),
   });
 

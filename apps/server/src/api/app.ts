@@ -46,6 +46,11 @@ export async function createApp(
   app.setNotFoundHandler((request, reply) => {
     sendError(new ApiError('not_found'), request, reply);
   });
+  // A connection that is busy when the stop begins would otherwise be kept alive, and hold it up.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
 
   if (otherWebOrigins) {
     await app.register(cors, {

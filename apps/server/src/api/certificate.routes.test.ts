@@ -1,8 +1,8 @@
 import type { CertificateList } from '@datacairn/core/api';
 import { linkedInUrl, profileEntry } from '@datacairn/core/certificate';
 import { range } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
-import { serverForTests } from '../test/test-server';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { openTestServer, serverForTests } from '../test/test-server';
 
 const server = await serverForTests();
 const { visitor } = server;
@@ -76,6 +76,18 @@ describe('verifying', () => {
     expect((await visitor.get('/verify/x')).status).toBe(200);
     server.clock.advance({ minutes: 1 });
     expect(await lookUp('/api/verify/x', 63)).toBe(200);
+  });
+
+  test('counts each visitor behind a trusted proxy apart', async () => {
+    const proxied = await openTestServer(server.databaseUrl, {
+      environment: { TRUST_PROXY: 'true' },
+    });
+    onTestFinished(() => proxied.app.close());
+    const lookUp = async (ip: string) =>
+      (await proxied.visitor.call('GET', '/verify/x', { headers: { 'x-forwarded-for': ip } }))
+        .status;
+    await Promise.all(range(60).map(() => lookUp('198.51.100.1')));
+    expect([await lookUp('198.51.100.1'), await lookUp('198.51.100.2')]).toEqual([429, 200]);
   });
 });
 

@@ -3,9 +3,11 @@ import type { PullReply, PushReply } from '@datacairn/core/sync';
 import { chunk, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { inTransaction } from '../db/database';
-import { saveChangesAt } from '../repositories/progress-write.repository';
+import { saveChanges } from '../repositories/progress-write.repository';
+import { withLearnerLock } from '../services/learner-lock';
 import type { Client } from '../test/client';
 import { runSql } from '../test/database';
+import type { TestLearner } from '../test/learner';
 import { idOf } from '../test/sample-content';
 import { serverForTests } from '../test/test-server';
 
@@ -114,6 +116,28 @@ describe('PUT /progress', () => {
     expect(activity).toHaveLength(30);
   });
 
+  test('keeps learners apart when they write at once, and none waits for a locked one', async () => {
+    const [locked, ...learners] = [
+      await server.signIn(),
+      ...(await Promise.all(range(12).map(() => server.signIn()))),
+    ];
+    const write = (learner: TestLearner) =>
+      learner.push(item({ lesson_id: randomUUID() }), item({ last_code: { [lab1]: learner.id } }));
+
+    const { held } = await withLearnerLock(server.db, locked.id, async () => {
+      const waiting = write(locked);
+      await Promise.all(learners.map(write));
+      return { held: waiting };
+    });
+    await held;
+
+    const everyone = [locked, ...learners];
+    const replies = await Promise.all(everyone.map((learner) => learner.push(item({}))));
+    expect(replies.map(({ body }) => body.items[0]?.last_code[lab1])).toEqual(
+      everyone.map(({ id }) => id),
+    );
+  });
+
   test('logs a review once, however often it is sent', async () => {
     const learner = await server.signIn();
     const first = review();
@@ -161,7 +185,8 @@ describe('GET /progress', () => {
     const learner = await server.signIn();
     const slow = review();
     const { cursor, fast } = await inTransaction(server.db, async (tx) => {
-      await saveChangesAt(tx, learner.id, 0, { items: [], activity: [slow], snippets: [] });
+      const changes = { items: [], activity: [slow], snippets: [] };
+      await saveChanges(tx, { userId: learner.id, revision: 0, changes });
       const write = learner.push(item({ labs_passed: [1] }));
       const waiting =
         "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";

@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { runSql } from '../test/database';
 import { serverForTests } from '../test/test-server';
@@ -9,7 +8,7 @@ const server = await serverForTests();
 const { db, databaseUrl, visitor } = server;
 
 test('the pool outlives more dropped connections than it has', async () => {
-  for (const _ of range(12)) {
+  for (let drop = 0; drop < 12; drop++) {
     const dropped = inTransaction(db, (tx) =>
       tx.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
     );

@@ -26,12 +26,15 @@ const badRecipient = z.object({
   response: z.string().regex(/^5\d\d[ -]5\.1\.[1-3]\b/),
 });
 
+/** A relay on the same host needs no TLS, and rarely has a certificate for that name. */
+export function tlsPolicy(smtpUrl: string): { ignoreTLS: true } | { requireTLS: true } {
+  return LOOPBACK.test(new URL(smtpUrl).hostname) ? { ignoreTLS: true } : { requireTLS: true };
+}
+
 export function createSmtpMailer({ smtpUrl, from }: Settings['mail']): Mailer {
-  const isLoopback = LOOPBACK.test(new URL(smtpUrl).hostname);
   const transport = createTransport({
     url: smtpUrl,
-    // A relay on the same host rarely has a certificate for that name.
-    ...(isLoopback ? { ignoreTLS: true } : { requireTLS: true }),
+    ...tlsPolicy(smtpUrl),
     dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,

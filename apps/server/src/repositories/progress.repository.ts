@@ -1,8 +1,9 @@
 import type { LessonProgress } from '@datacairn/core/progress';
 import type { Activity, Changes, Snippet } from '@datacairn/core/sync';
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
+import { batched } from '../db/batched';
 import type { Executor } from '../db/database';
-import { preparedOnce } from '../db/queries';
 import { activityLog, labSteps, lessonProgress, lessons, snippets } from '../db/schema';
 
 /** Rows of one kind in one reply. */
@@ -29,24 +30,42 @@ function toProgress(row: typeof lessonProgress.$inferSelect): LessonProgress {
 
 const labsOfLesson = sql`from ${labSteps} where ${labSteps.lesson_id} = ${lessons.id}`;
 
-const selectLessonRecords = preparedOnce((db) =>
-  db
-    .select({
-      id: lessons.id,
-      labIds: sql<string[]>`array(select ${labSteps.id} ${labsOfLesson})`,
-      labNumbers: sql<number[]>`array(select ${labSteps.number} ${labsOfLesson})`,
-      progress: lessonProgress,
-    })
-    .from(lessons)
-    .leftJoin(
-      lessonProgress,
-      and(
-        eq(lessonProgress.user_id, sql.placeholder('userId')),
-        eq(lessonProgress.lesson_id, lessons.id),
-      ),
-    )
-    .where(sql`${lessons.id} = any(${sql.placeholder('lessonIds')})`)
-    .prepare('select_lesson_records'),
+const findLessonRecord = batched<{ userId: string; lessonId: string }, LessonRecord | undefined>(
+  (db) => {
+    const [users, lessonIds] = [sql.placeholder('userIds'), sql.placeholder('lessonIds')];
+    const query = db
+      .select({
+        id: lessons.id,
+        labIds: sql<string[]>`array(select ${labSteps.id} ${labsOfLesson})`,
+        labNumbers: sql<number[]>`array(select ${labSteps.number} ${labsOfLesson})`,
+        progress: lessonProgress,
+      })
+      .from(
+        sql`unnest(${users}::uuid[], ${lessonIds}::uuid[]) with ordinality as wanted (learner, lesson, place)`,
+      )
+      .leftJoin(lessons, eq(lessons.id, sql`wanted.lesson`))
+      .leftJoin(
+        lessonProgress,
+        and(
+          eq(lessonProgress.user_id, sql`wanted.learner`),
+          eq(lessonProgress.lesson_id, sql`wanted.lesson`),
+        ),
+      )
+      .orderBy(sql`wanted.place`)
+      .prepare('find_lesson_records');
+
+    return async (wanted) => {
+      const rows = await query.execute({
+        userIds: wanted.map(({ userId }) => userId),
+        lessonIds: wanted.map(({ lessonId }) => lessonId),
+      });
+      return rows.map(({ id, progress, ...labs }) =>
+        id === null
+          ? undefined
+          : { id, ...labs, progress: progress ? toProgress(progress) : undefined },
+      );
+    };
+  },
 );
 
 /** Each of these lessons that exists, with its labs and the learner's progress on it. */
@@ -55,12 +74,8 @@ export async function findLessonRecords(
   userId: string,
   lessonIds: string[],
 ): Promise<LessonRecord[]> {
-  if (lessonIds.length === 0) return [];
-  const rows = await selectLessonRecords(db).execute({ userId, lessonIds });
-  return rows.map((row) => ({
-    ...row,
-    progress: row.progress ? toProgress(row.progress) : undefined,
-  }));
+  const records = uniq(lessonIds).map((lessonId) => findLessonRecord(db, { userId, lessonId }));
+  return compact(await Promise.all(records));
 }
 
 export async function findActivity(

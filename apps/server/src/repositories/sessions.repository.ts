@@ -1,6 +1,7 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
+import { batched } from '../db/batched';
 import type { Executor } from '../db/database';
-import { preparedOnce } from '../db/queries';
 import { profiles, sessions } from '../db/schema';
 
 type SessionRow = typeof sessions.$inferSelect;
@@ -12,26 +13,19 @@ export interface FoundSession {
   revision: number;
 }
 
-const selectSession = preparedOnce((db) =>
-  db
-    .select({
-      user_id: sessions.user_id,
-      expires_at: sessions.expires_at,
-      revision: profiles.revision,
-    })
+export const findSession = batched<string, FoundSession | undefined>((db) => {
+  const query = db
+    .select({ ...getTableColumns(sessions), revision: profiles.revision })
     .from(sessions)
     .innerJoin(profiles, and(eq(profiles.id, sessions.user_id), isNull(profiles.deleted_at)))
-    .where(eq(sessions.token_hash, sql.placeholder('tokenHash')))
-    .prepare('select_session'),
-);
+    .where(sql`${sessions.token_hash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('find_sessions');
 
-export async function findSession(
-  db: Executor,
-  tokenHash: string,
-): Promise<FoundSession | undefined> {
-  const [session] = await selectSession(db).execute({ tokenHash });
-  return session;
-}
+  return async (tokenHashes) => {
+    const found = keyBy(await query.execute({ tokenHashes }), (row) => row.token_hash);
+    return tokenHashes.map((tokenHash) => found[tokenHash]);
+  };
+});
 
 export async function insertSession(db: Executor, session: SessionRow): Promise<void> {
   await db.insert(sessions).values(session);

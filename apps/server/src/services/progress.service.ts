@@ -8,7 +8,7 @@ import {
 import { invariant } from 'es-toolkit';
 import type { Clock } from '../clock';
 import type { Database, Executor } from '../db/database';
-import { saveChangesAt } from '../repositories/progress-write.repository';
+import { saveChanges } from '../repositories/progress-write.repository';
 import {
   findActivity,
   findLessonRecords,
@@ -25,11 +25,14 @@ export class ProgressService {
     private readonly clock: Clock,
   ) {}
 
-  /** Tries without a lock first, since two devices rarely write in the same instant. */
+  /**
+   * First with no lock and in a statement shared with other learners, since two devices rarely
+   * write in the same instant. If that does not work out, alone and under the learner's lock.
+   */
   async push(learner: Learner, request: PushRequest): Promise<PushReply> {
     const push = readPush(request);
     const reply =
-      (await this.tryPush(this.db, learner, push)) ??
+      (await this.tryPush(this.db, learner, push).catch(() => null)) ??
       (await withLearnerLock(this.db, learner.id, (tx, profile) =>
         this.tryPush(tx, profile, push),
       ));
@@ -68,7 +71,7 @@ export class ProgressService {
     };
     const now = this.clock();
     const { accepted, toSave, rejected } = mergePush(push, stored, now.getTime());
-    const isSaved = await saveChangesAt(db, id, revision, toSave);
+    const isSaved = await saveChanges(db, { userId: id, revision, changes: toSave });
     return isSaved ? { ...accepted, rejected, server_now: now.toISOString() } : null;
   }
 }
