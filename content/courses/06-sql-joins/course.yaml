@@ -8,3 +8,8 @@ outcomes:
   - Detect and repair totals inflated by fan-out
   - Use self, cross and range joins
 lessons:
+  - inner-joins
+  - outer-joins
+  - semi-and-anti
+  - fan-out
+  - self-cross-range
