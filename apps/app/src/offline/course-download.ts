@@ -3,7 +3,7 @@ import { storeReply } from '@/src/queries/cached-query';
 import { courseQuery } from '@/src/queries/course';
 import { datasetQuery } from '@/src/queries/dataset';
 import { ignoreFailure } from '@/src/services/failure';
-import { labFiles } from '@/src/storage/lab-files';
+import { labFiles, labFolder } from '@/src/storage/lab-files';
 import { setDownload, useDownloadsStore } from '@/src/stores/downloads.store';
 import { useSessionStore } from '@/src/stores/session.store';
 import { keepCourse, releaseCourse } from './kept-courses';
@@ -24,6 +24,7 @@ export async function downloadCourse(course: Course): Promise<void> {
   const controller = new AbortController();
   const needs = needsOf(course);
   setDownload(course.id, { state: 'running', controller });
+  labFolder.protect?.();
   try {
     await keepCourse({ id: course.id, contentVersion: course.content_version, ...needs });
     await storeTexts(course);

@@ -34,5 +34,6 @@ export function openFolder(folderName: string): Folder {
     async clear() {
       await caches.delete(cacheName);
     },
+    protect: () => void navigator.storage.persist(),
   };
 }

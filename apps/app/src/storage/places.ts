@@ -4,8 +4,6 @@ import { cacheFolder } from './large-store';
 import { smallStore } from './small-store';
 import type { Folder, JsonStore } from './types';
 
-export { LAB_FILES_FOLDER } from './verified-files';
-
 export const deviceStore = smallStore('device');
 
 export interface UserStorage {

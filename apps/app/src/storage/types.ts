@@ -15,6 +15,8 @@ export interface Folder {
   remove: (name: string) => Promise<void>;
   list: () => Promise<StoredFile[]>;
   clear: () => Promise<void>;
+  /** Asks a browser not to evict the files, which it may refuse. Phones never evict them. */
+  protect?: () => void;
 }
 
 /** JSON values by name. One that is missing, damaged or of another shape reads as undefined. */
