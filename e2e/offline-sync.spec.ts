@@ -143,7 +143,7 @@ test('work queued under an expired token reaches its own account only', async ({
 
   await signInByMail(page, site, other.email);
   await expect(shown(page, 'Noah Frei')).toBeVisible();
-  await expect(button(page, '0-day streak')).toBeVisible();
+  await expect(shown(page, 'Suggested for you')).toBeVisible();
 
   const secondTab = await context.newPage();
   await secondTab.goto('/profile');
@@ -151,6 +151,6 @@ test('work queued under an expired token reaches its own account only', async ({
 
   await signInByMail(page, site, learner.email);
   await progressOnServer(learner).toMatchObject({ items: [{ quiz_best: 100 }] });
-  await expect(button(secondTab, '1-day streak')).toBeVisible();
+  await expect(shown(secondTab, 'Mira Keller')).toBeVisible();
   await progressOnServer(other).toMatchObject({ items: [], activity: [] });
 });

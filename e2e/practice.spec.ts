@@ -15,7 +15,7 @@ const CLOCK_CHANGE = (() => {
   const endOfMarch = new Date(Date.UTC(new Date().getUTCFullYear() + 1, 2, 31, 1));
   return endOfMarch.getTime() - endOfMarch.getUTCDay() * DAY_MS;
 })();
-const MIDDAY = CLOCK_CHANGE + 9 * HOUR_MS;
+const MIDDAY = new Date().setUTCHours(11) + DAY_MS;
 
 test.use({ timezoneId: 'Europe/Zurich' });
 

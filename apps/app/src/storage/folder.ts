@@ -1,9 +1,16 @@
 import type { Folder } from './types';
 
+const cacheOf = (folderName: string): string => `datacairn/${folderName}`;
+const pathOf = (name: string): string => `/${name}`;
+
+/** A blob can go to the engine's frame without its bytes passing through the app's thread. */
+export async function readBlob(folderName: string, name: string): Promise<Blob | undefined> {
+  return (await caches.match(pathOf(name), { cacheName: cacheOf(folderName) }))?.blob();
+}
+
 /** On the web a folder is a cache of the Cache API. */
 export function openFolder(folderName: string): Folder {
-  const cacheName = `datacairn/${folderName}`;
-  const pathOf = (name: string): string => `/${name}`;
+  const cacheName = cacheOf(folderName);
   const find = (name: string): Promise<Response | undefined> =>
     caches.match(pathOf(name), { cacheName });
 
