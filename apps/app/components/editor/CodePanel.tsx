@@ -2,7 +2,7 @@ import type { LabLanguage } from '@datacairn/core/check';
 import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
 import { useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/src/i18n/use-format';
@@ -22,7 +22,7 @@ const WEB_VIEW = {
   keyboardDisplayRequiresUserAction: false,
 };
 
-interface CodePanelProps {
+interface CodePanelProps extends Pick<ViewProps, 'className' | 'style'> {
   editorRef: RefObject<EditorHandle | null>;
   language: LabLanguage;
   tables: TableOutline[] | undefined;
@@ -31,7 +31,6 @@ interface CodePanelProps {
   onType: (code: string) => void;
   onRun: (code: string) => void;
   onCheck?: (code: string) => void;
-  className?: string;
   /** Further buttons of the strip above the code. */
   children?: ReactNode;
 }
@@ -46,6 +45,7 @@ export function CodePanel({
   onRun,
   onCheck = onRun,
   className,
+  style,
   children,
 }: CodePanelProps): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +78,7 @@ export function CodePanel({
         'overflow-hidden rounded-panel border border-editor-line bg-editor web:focus-within:border-accent',
         className,
       )}
+      style={style}
     >
       <View className="flex-row items-center bg-editor-raised pe-1 ps-4">
         <Text variant="eyebrow" language="en" className="me-auto text-syntax-string">

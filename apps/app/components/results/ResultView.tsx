@@ -37,7 +37,7 @@ function RowCount({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   const total = useFormat().number(count);
   return (
-    <Text variant="caption" typeface="regular" className="px-2 text-ink-muted">
+    <Text variant="caption" typeface="regular" className="px-2 py-2.5 text-ink-muted">
       {count > LAB_LIMITS.gridRows
         ? t('results.someRows', { count, total, shown: LAB_LIMITS.gridRows })
         : t('results.rows', { count, total })}
@@ -59,7 +59,7 @@ export const ResultView = memo(function ResultView({
 
   return (
     <View className="overflow-hidden rounded-panel border border-line bg-card">
-      <View className="min-h-9 flex-row flex-wrap items-center justify-between border-b border-line px-2">
+      <View className="flex-row flex-wrap items-center justify-between border-b border-line px-2">
         {kinds.length > 1 && (
           <Chips
             label={t('results.showAs')}
@@ -93,7 +93,7 @@ export const ResultView = memo(function ResultView({
           <Chart
             table={table}
             plan={plan}
-            height={Math.min(Math.max(room - CHART_TRIM, 200), 300)}
+            height={Math.min(Math.max(room - CHART_TRIM, 200), isPhone ? 240 : 300)}
           />
         </View>
       ) : (

@@ -30,7 +30,7 @@ export interface Runner {
   /** Running for long enough that the screen should say so and offer Stop. */
   isSlow: boolean;
   report?: RunReport;
-  /** Both resolve to nothing when another run is still under way. */
+  /** Both resolve to nothing when the same is already running, or a later press overtook them. */
   run: (code: string) => Promise<RunReport | undefined>;
   check: (code: string, expected: Expected) => Promise<RunReport | undefined>;
   stop: () => void;
@@ -55,34 +55,41 @@ export function useRunner(language: LabLanguage, dataset: DatasetVersion): Runne
   const engine = useLabEngine(language, dataset);
   const { stop } = engine;
   const isFocused = useIsFocused();
-  const isBusy = useRef(false);
-  const serial = useRef(0);
+  const underWay = useRef<{ request: string; finding: Promise<Finding> }>(undefined);
+  const latest = useRef(0);
   const [isSlow, setIsSlow] = useState(false);
   const [report, setReport] = useState<RunReport>();
 
   useEffect(() => {
-    if (!isFocused && isBusy.current) stop();
+    if (!isFocused) stop();
   }, [isFocused, stop]);
 
-  async function perform(
-    code: string,
-    judge: (runAnswer: RunAnswer) => Promise<Finding>,
-  ): Promise<RunReport | undefined> {
-    if (isBusy.current) return undefined;
-    isBusy.current = true;
+  async function perform(code: string, expected?: Expected): Promise<RunReport | undefined> {
+    const request = JSON.stringify([code, Boolean(expected)]);
+    if (underWay.current?.request === request) return undefined;
+    const serial = ++latest.current;
+    // Stopping may restart the engine, so a quick run is left to finish.
+    if (isSlow) stop();
+    if (underWay.current) await underWay.current.finding;
+    if (serial !== latest.current) return undefined;
+
+    const runAnswer: RunAnswer = (variant) => engine.run(code, variant);
     const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
-    try {
-      const finding = await judge((variant) => engine.run(code, variant));
-      const error = finding.verdict && verdictError(finding.verdict);
-      const help = error && explainError(language, error, code);
-      const finished = { ...finding, serial: ++serial.current, code, language, help };
-      setReport(finished);
-      return finished;
-    } finally {
-      clearTimeout(timer);
-      setIsSlow(false);
-      isBusy.current = false;
-    }
+    const judged = expected ? checkAnswer(expected, runAnswer) : runOnce(runAnswer);
+    underWay.current = {
+      request,
+      finding: judged.finally(() => {
+        clearTimeout(timer);
+        setIsSlow(false);
+        underWay.current = undefined;
+      }),
+    };
+    const finding = await underWay.current.finding;
+    const error = finding.verdict && verdictError(finding.verdict);
+    const help = error && explainError(language, error, code);
+    const finished = { ...finding, serial, code, language, help };
+    if (serial === latest.current) setReport(finished);
+    return finished;
   }
 
   const canRun = engine.state.kind !== 'needs-connection' && engine.state.kind !== 'failed';
@@ -91,8 +98,8 @@ export function useRunner(language: LabLanguage, dataset: DatasetVersion): Runne
     canRun,
     isSlow,
     report: canRun && report?.language === language ? report : undefined,
-    run: (code) => perform(code, runOnce),
-    check: (code, expected) => perform(code, (runAnswer) => checkAnswer(expected, runAnswer)),
+    run: perform,
+    check: perform,
     stop,
   };
 }

@@ -49,6 +49,12 @@ describe('checkAnswer', () => {
     expect((await checkAnswer(expected, answer(data, twin))).mistakeIndex).toBe(index);
   });
 
+  it("doesn't guess at rounding beside a diagnosis", async () => {
+    const lab = { ...expected, ...totals(4), mistakes: [totals(3.9)] };
+    const report = await checkAnswer(lab, answer(gives(3.9)));
+    expect(report).toMatchObject({ mistakeIndex: 0, verdict: { nearMiss: undefined } });
+  });
+
   it('does not blame the answer for a Stop during the run on the twin', async () => {
     const report = await checkAnswer(expected, answer(gives(84, 12), { kind: 'stopped' }));
     expect(report.verdict).toEqual({ kind: 'stopped' });

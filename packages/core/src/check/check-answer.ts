@@ -46,5 +46,11 @@ export async function checkAnswer(expected: Expected, run: RunAnswer): Promise<C
   const outcome: RunOutcome = { ...ran, table: nameUnnamedColumn(ran.table, expected.columns) };
   const verdict = compareTables(ran.table, expected, expected);
   if (!verdict) return { outcome, ...(await checkOnTwin(expected, run)) };
-  return { outcome, verdict, mistakeIndex: findMistake(ran.table, verdict, expected, 'data') };
+
+  const mistakeIndex = findMistake(ran.table, verdict, expected, 'data');
+  // Rounding is only a guess at the cause, and a diagnosis knows better.
+  if (mistakeIndex !== undefined && verdict.kind === 'value' && verdict.nearMiss === 'rounding') {
+    return { outcome, verdict: { ...verdict, nearMiss: undefined }, mistakeIndex };
+  }
+  return { outcome, verdict, mistakeIndex };
 }

@@ -101,6 +101,14 @@ describe('rows', () => {
     expect(mismatch).toMatchObject({ actual: 'BERN', expected: 'Bern', nearMiss: 'case' });
   });
 
+  it('blames rounding only when it explains the whole column', () => {
+    const actual = table('n', [97.8], [95.26]);
+    const against = (...rows: Row[]) => compareTables(actual, table('n', ...rows), inOrder);
+    expect(against([98], [95])).toMatchObject({ nearMiss: 'rounding' });
+    expect(against([98], [95.3])).toMatchObject({ kind: 'value', nearMiss: undefined });
+    expect(against([98], [91])).toMatchObject({ kind: 'value', nearMiss: undefined });
+  });
+
   it('pairs 10,000 rounded rows in reverse order, and finds one wrong among them', () => {
     const rules = { orderMatters: false, floatTol: 0.01 };
     const rows = Array.from({ length: 10_000 }, (_, i) => [i / 700, (i % 97) / 30]);

@@ -2,9 +2,9 @@ import { compareColumns, nameUnnamedColumn } from './columns';
 import { findCounterpart } from './counterpart';
 import { firstDifference } from './equality';
 import type { CompareRules } from './expected';
-import { findNearMiss } from './near-miss';
+import { findNearMiss, oneIsRounded } from './near-miss';
 import { findUnpairedRows } from './row-pairing';
-import type { ResultTable, Row } from './table';
+import type { Cell, ResultTable, Row } from './table';
 import type { Mismatch } from './verdict';
 
 function compareRow(
@@ -59,6 +59,14 @@ function compareRows(
   return compareRow(table, rowIndex, counterpart, floatTol);
 }
 
+/** 97.8 against 98 looks like rounding by chance; it is only if the whole column agrees. */
+function confirmRounding(mismatch: Mismatch, actual: Row[], wanted: Row[]): Mismatch {
+  if (mismatch.kind !== 'value' || mismatch.nearMiss !== 'rounding') return mismatch;
+  const cellOf = (row: Row): Cell => row[mismatch.columnIndex] ?? null;
+  const isConfirmed = oneIsRounded(actual.map(cellOf), wanted.map(cellOf));
+  return isConfirmed ? mismatch : { ...mismatch, nearMiss: undefined };
+}
+
 /** The first thing in which a result differs from the expected one, if any. */
 export function compareTables(
   actual: ResultTable,
@@ -68,5 +76,7 @@ export function compareTables(
   const table = nameUnnamedColumn(actual, expected.columns);
   // A solution that leaves its value unnamed asks for no name.
   const wanted = nameUnnamedColumn(expected, table.columns);
-  return compareColumns(table.columns, wanted.columns) ?? compareRows(table, wanted.rows, rules);
+  const mismatch =
+    compareColumns(table.columns, wanted.columns) ?? compareRows(table, wanted.rows, rules);
+  return mismatch && confirmRounding(mismatch, table.rows, wanted.rows);
 }

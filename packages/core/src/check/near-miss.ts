@@ -7,10 +7,23 @@ function decimalsShown(cell: Cell): number {
   return Math.max(0, (digits.split('.')[1]?.length ?? 0) - Number(exponent));
 }
 
-function oneIsRounded(a: Cell, b: Cell): boolean {
-  const decimals = [decimalsShown(a), decimalsShown(b)];
-  const distance = Math.abs(Number(cellNumber(a)) - Number(cellNumber(b)));
-  return decimals[0] !== decimals[1] && distance <= 0.500001 * 10 ** -Math.min(...decimals);
+function numbersOf(cells: Cell[]): { sorted: number[]; decimals: number } {
+  const numbers = cells.filter((cell) => cellType(cell) === 'number');
+  return {
+    sorted: numbers.map((cell) => Number(cellNumber(cell))).sort((a, b) => a - b),
+    decimals: numbers.reduce<number>((most, cell) => Math.max(most, decimalsShown(cell)), 0),
+  };
+}
+
+/** Whether one of two columns holds the other's numbers with fewer decimals. */
+export function oneIsRounded(first: Cell[], second: Cell[]): boolean {
+  const [a, b] = [numbersOf(first), numbersOf(second)];
+  const reach = 0.500001 * 10 ** -Math.min(a.decimals, b.decimals);
+  return (
+    a.decimals !== b.decimals &&
+    a.sorted.length === b.sorted.length &&
+    a.sorted.every((value, index) => Math.abs(value - Number(b.sorted[index])) <= reach)
+  );
 }
 
 /** What a cell says once its type is forgotten: '5' and 5 agree, and so do true, 'True' and 1. */
@@ -30,6 +43,6 @@ export function findNearMiss(a: Cell, b: Cell): NearMiss | undefined {
   if (a === null || b === null) return undefined;
   const type = cellType(a);
   if (type !== cellType(b)) return untyped(a) === untyped(b) ? 'type' : undefined;
-  if (type === 'number') return oneIsRounded(a, b) ? 'rounding' : undefined;
+  if (type === 'number') return oneIsRounded([a], [b]) ? 'rounding' : undefined;
   return type === 'text' ? textNearMiss(canonicalText(a), canonicalText(b)) : undefined;
 }

@@ -1,5 +1,6 @@
 import {
   acceptCompletion,
+  closeCompletion,
   currentCompletions,
   selectedCompletionIndex,
   setSelectedCompletion,
@@ -29,8 +30,9 @@ function isIndented({ state }: EditorView): boolean {
  */
 export function editorKeys(request: (action: 'run' | 'check', code: string) => void): Extension {
   function asksTo(action: 'run' | 'check'): Command {
-    return ({ state }) => {
-      request(action, state.doc.toString());
+    return (view) => {
+      closeCompletion(view);
+      request(action, view.state.doc.toString());
       return true;
     };
   }

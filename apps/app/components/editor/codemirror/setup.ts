@@ -48,7 +48,7 @@ export function baseSetup(emit: (event: EditorEvent) => void): Extension {
     indentOnInput(),
     bracketMatching(),
     // With nothing preselected, Enter after a finished word starts a new line.
-    autocompletion({ icons: false, selectOnOpen: false }),
+    autocompletion({ icons: false, selectOnOpen: false, interactionDelay: 0 }),
     errorLine,
     editorKeys((kind, code) => emit({ kind, code })),
     reportEdits(emit),

@@ -48,7 +48,7 @@ export function Plot({ scene, width }: { scene: Scene; width: number }): ReactNo
         setSpot([nativeEvent.locationX, nativeEvent.locationY])
       }
     >
-      <View className="pointer-events-none">
+      <View aria-hidden className="pointer-events-none">
         <ChartCanvas scene={scene} width={width} />
         {reading && <Tip reading={reading} width={width} />}
       </View>

@@ -22,11 +22,18 @@ type Bar = Reading & { path: string };
 
 const NAME_HEIGHT = 20;
 const GROUP_GAP = 10;
+const MAX_EXACT_CHARS = 6;
 
 /** A bar's length means something only from zero. */
 function domainFromZero(data: ChartData): number[] {
   const [low = 0, high = 0] = extent(allPoints(data), ({ y }) => y);
   return low === 0 && high === 0 ? [0, 1] : [Math.min(0, low), Math.max(0, high)];
+}
+
+/** Values as the grid shows them, unless some are too long to stand beside a bar. */
+function valueWriter(data: ChartData): (point: Point) => string {
+  const areShort = allPoints(data).every(({ value }) => value.length <= MAX_EXACT_CHARS);
+  return ({ value, y }) => (areShort ? value : shortNumber(y));
 }
 
 function placeBars(
@@ -47,6 +54,7 @@ function placeBars(
 }
 
 function uprightBars(data: ChartData, size: Size): Scene {
+  const write = valueWriter(data);
   const { y, left, right, ...frame } = valueFrame(domainFromZero(data), data.xName, size);
   const group = scaleBand(data.categories, [left, right]).padding(0.2);
   const slot = scaleBand(range(data.series.length), [0, group.bandwidth()]).paddingInner(0.1);
@@ -59,7 +67,7 @@ function uprightBars(data: ChartData, size: Size): Scene {
     return { x, y: end, path };
   });
   const values = readings.map(({ x, y: end, point }): Label => {
-    const text = shortNumber(point.y);
+    const text = write(point);
     return { x, y: Math.min(end, y(0)) - LABEL_GAP, text, anchor: 'middle', strong: true };
   });
   const valuesFit = widestText(values.map(({ text }) => text)) <= slot.step();
@@ -79,6 +87,7 @@ function uprightBars(data: ChartData, size: Size): Scene {
 }
 
 function sidewaysBars(data: ChartData, width: number): Scene {
+  const write = valueWriter(data);
   const namesWidth = widestText(data.categories) + LABEL_GAP;
   // Long names go above their bars, where a phone has room for them.
   const above = namesWidth > width * 0.38;
@@ -87,7 +96,7 @@ function sidewaysBars(data: ChartData, width: number): Scene {
   const barsHeight = data.series.length * (thickness + 2) - 2;
   const step = barsTop + barsHeight + GROUP_GAP;
   const height = Math.max(0, data.categories.length * step - GROUP_GAP);
-  const valuesWidth = widestText(allPoints(data).map(({ y }) => shortNumber(y))) + LABEL_GAP;
+  const valuesWidth = widestText(allPoints(data).map(write)) + LABEL_GAP;
   const x = scaleLinear(domainFromZero(data), [above ? 0 : namesWidth, width - valuesWidth]);
 
   const { marks, readings } = placeBars(data, (point, index) => {
@@ -103,7 +112,7 @@ function sidewaysBars(data: ChartData, width: number): Scene {
       : { x: namesWidth - LABEL_GAP, y: top + barsHeight / 2, text: name, anchor: 'end' };
   });
   const values = readings.map(({ x: end, y, point }): Label => {
-    const text = shortNumber(point.y);
+    const text = write(point);
     return { x: Math.max(end, x(0)) + LABEL_GAP - 2, y, text, anchor: 'start', strong: true };
   });
   const baselinePath = above ? '' : `M${x(0)},0V${height}`;

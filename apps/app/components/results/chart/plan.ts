@@ -102,7 +102,8 @@ export function suggestCharts(table: ResultTable): ChartPlan[] {
   const columns = profileColumns(table);
   const plans = keyedPlans(table, columns);
   const [x, ...choices] = columns.filter(({ isMeasure }) => isMeasure).map(({ index }) => index);
-  if (x !== undefined && choices.length > 0 && table.rows.length > 2) {
+  const isLong = plans.some(({ series }) => series !== undefined);
+  if (x !== undefined && choices.length > 0 && table.rows.length > 2 && !isLong) {
     plans.push({ kind: 'scatter', x, y: choices.slice(-1), choices });
   }
   return plans;

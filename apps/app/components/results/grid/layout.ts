@@ -32,6 +32,8 @@ export const CELL_PADDING = 12;
 const CHAR_WIDTH = 8;
 const ROW_HEIGHT = 36;
 const MAX_CHARS = 32;
+/** Any further apart, and the eye loses its way from a name to its figure. */
+const MAX_STRETCH = 1.75;
 const MAX_ALIGNED_FRACTION = 5;
 
 export function fractionChars(text: string): number {
@@ -55,7 +57,7 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
   });
 
   const needed = sum(measured, ({ width }) => width);
-  const stretch = Math.max(1, (viewport - gutter) / needed);
+  const stretch = Math.min(MAX_STRETCH, Math.max(1, (viewport - gutter) / needed));
   let left = gutter;
   const columns = measured.map((column) => {
     const width = column.width * stretch;
@@ -63,7 +65,13 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
     left += width;
     return { ...column, width, chars, left: left - width };
   });
-  return { columns, gutter, width: Math.round(left), charWidth, rowHeight: ROW_HEIGHT * textScale };
+  return {
+    columns,
+    gutter,
+    width: Math.max(viewport, Math.round(left)),
+    charWidth,
+    rowHeight: ROW_HEIGHT * textScale,
+  };
 }
 
 /** The columns within reach of one sideways page, so that 50 columns cost no more than 15. */

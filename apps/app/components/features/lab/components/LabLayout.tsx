@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
+import { panelHeightFor } from '@/components/editor/panel-height';
 import { Column } from '@/components/layout/Column';
 import { Segments } from '@/components/ui/Segments';
 import { EngineNotice } from '@/components/workbench/EngineNotice';
@@ -21,17 +22,9 @@ import { Task, TaskReminder } from './Task';
 const ROOM_FOR_REMINDER = 520;
 
 /** Out of sight but still laid out: a phone would discard a hidden web view, and its undo steps. */
-function KeptPane({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactNode {
-  return (
-    <View
-      aria-hidden={!isShown}
-      className={
-        isShown ? 'flex-1' : 'pointer-events-none absolute inset-0 opacity-0 web:invisible'
-      }
-    >
-      {children}
-    </View>
-  );
+function KeptPane({ isShown, className, ...rest }: ViewProps & { isShown: boolean }): ReactNode {
+  const away = 'pointer-events-none absolute inset-0 opacity-0 web:invisible';
+  return <View aria-hidden={!isShown} className={isShown ? className : away} {...rest} />;
 }
 
 /** Four segments on a phone; when wide, task and tables beside the editor and its result. */
@@ -70,18 +63,22 @@ export function LabLayout(work: LabWork): ReactNode {
             </ScrollPane>
           )}
           {pane && (
-            <KeptPane isShown={pane === 'tables'}>
+            <KeptPane isShown={pane === 'tables'} className="flex-1">
               <ScrollPane label={t('lab.pane.tables')}>
                 <LabTables session={session} />
               </ScrollPane>
             </KeptPane>
           )}
           {pane === 'code' && height >= ROOM_FOR_REMINDER && <TaskReminder lab={work.lab} />}
-          <KeptPane isShown={isWide || pane === 'code'}>
+          <KeptPane
+            isShown={isWide || pane === 'code'}
+            className={isWide ? 'z-10 max-h-[56%]' : 'z-10 flex-1'}
+            style={isWide && { height: panelHeightFor(work.code, isWide) }}
+          >
             <LabCode session={session} editorRef={editor} />
           </KeptPane>
           {(isWide || pane === 'result') && (
-            <View className="flex-[1.2]">
+            <View className="flex-1">
               <LabResult session={session} />
             </View>
           )}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
 import { CodePanel } from '@/components/editor/CodePanel';
+import { panelHeightFor } from '@/components/editor/panel-height';
 import { Button } from '@/components/ui/Button';
 import { RunButton } from '@/components/workbench/RunButton';
 import { Shortcuts } from '@/components/workbench/Shortcuts';
@@ -20,7 +21,8 @@ interface PlaygroundCodeProps {
   dataset: CatalogueDataset;
   runner: Runner;
   editorRef: RefObject<EditorHandle | null>;
-  className: string;
+  /** Takes the free height, not the height of its code. */
+  fills: boolean;
   onRun: (code: string) => void;
 }
 
@@ -28,6 +30,7 @@ export function PlaygroundCode({
   desk,
   dataset,
   runner,
+  fills,
   ...panel
 }: PlaygroundCodeProps): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +43,8 @@ export function PlaygroundCode({
     <>
       <CodePanel
         {...panel}
+        className={fills ? 'z-10 min-h-36 grow' : 'z-10 max-h-[400px]'}
+        style={!fills && { height: panelHeightFor(code, isWide) }}
         language={language}
         tables={tables}
         code={code}

@@ -19,6 +19,9 @@ import { Examples } from './Examples';
 import { PlaygroundCode } from './PlaygroundCode';
 import { PlaygroundHeader } from './PlaygroundHeader';
 
+/** Run stays in view when a phone scrolls down to the result. */
+const RUN_ROW_HEIGHT = 56;
+
 interface PlaygroundLayoutProps {
   desk: DeskState;
   dataset: CatalogueDataset;
@@ -34,11 +37,13 @@ export function PlaygroundLayout(props: PlaygroundLayoutProps): ReactNode {
   const runner = useRunner(desk.work.language, dataset);
   const editor = useRef<EditorHandle>(null);
   const page = useRef<ScrollView>(null);
-  const editorTop = useRef(0);
+  const offsets = useRef({ editor: 0, result: 0 });
   const insert = useCallback((name: string) => editor.current?.insert?.(name), []);
 
   useEffect(() => {
-    if (runner.report && !isWide && !isTyping) page.current?.scrollTo({ y: editorTop.current });
+    if (!runner.report || isTyping) return;
+    const { editor: top, result } = offsets.current;
+    page.current?.scrollTo({ y: isWide ? top : top + result - RUN_ROW_HEIGHT });
   }, [runner.report, isWide, isTyping]);
 
   function run(work: Partial<Work>): void {
@@ -54,7 +59,7 @@ export function PlaygroundLayout(props: PlaygroundLayoutProps): ReactNode {
       <View
         className={classes('gap-3 lg:gap-4', isTyping && 'hidden')}
         onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.height > 0) editorTop.current = layout.y + layout.height;
+          if (layout.height > 0) offsets.current.editor = layout.y + layout.height;
         }}
       >
         <PlaygroundHeader desk={desk} />
@@ -68,13 +73,16 @@ export function PlaygroundLayout(props: PlaygroundLayoutProps): ReactNode {
           <PlaygroundCode
             {...{ desk, dataset, runner }}
             editorRef={editor}
-            className={isTyping ? 'min-h-36 grow' : 'h-64'}
+            fills={isTyping}
             onRun={(code) => run({ code })}
           />
           <View
             role="region"
             aria-label={t('workbench.result')}
             className={classes(isTyping && 'hidden')}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (layout.height > 0) offsets.current.result = layout.y;
+            }}
           >
             <RunOutput
               runner={runner}
