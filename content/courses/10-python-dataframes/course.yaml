@@ -8,3 +8,8 @@ outcomes:
   - Group and merge tables safely
   - Resample dates and reshape results
 lessons:
+  - variables-to-dataframes
+  - masks
+  - grouping
+  - merging
+  - dates-and-reshaping
