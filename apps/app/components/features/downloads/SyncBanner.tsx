@@ -35,7 +35,7 @@ export function SyncBanner(): ReactNode {
         <Badge
           label={message}
           {...LOOKS[notice]}
-          className="rounded-b-option rounded-t-none border border-t-0 border-line py-px"
+          className="rounded-b-option rounded-t-none border border-t-0 border-line py-0"
         />
       )}
     </View>
