@@ -1,12 +1,13 @@
 import { openFrame, type OpenPage } from '@datacairn/lab/host';
 import { ENGINE_MANIFEST } from '@/generated/engine-manifest';
-import { labFolder } from '@/src/storage/lab-files';
+import { readBlob } from '@/src/storage/folder';
+import { LAB_FILES_FOLDER } from '@/src/storage/verified-files';
 import { frameContainer } from './EngineHost';
 
 async function readFile(sha256: string): Promise<Blob> {
-  const bytes = await labFolder.readBytes(sha256);
-  if (!bytes) throw new Error('A file of the lab is no longer on this device.');
-  return new Blob([bytes]);
+  const file = await readBlob(LAB_FILES_FOLDER, sha256);
+  if (!file) throw new Error('A file of the lab is no longer on this device.');
+  return file;
 }
 
 export const openPage: OpenPage = ({ statusChanged }) => {
