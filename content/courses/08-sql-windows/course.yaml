@@ -8,3 +8,8 @@ outcomes:
   - Measure change on the month and on the year
   - Build running totals, moving averages and deciles
 lessons:
+  - partitions
+  - ranking
+  - lag-lead
+  - frames
+  - distributions
