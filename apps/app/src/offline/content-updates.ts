@@ -4,10 +4,11 @@ import { replyFileName } from '@/src/queries/cached-query';
 import { catalogueQuery } from '@/src/queries/catalogue';
 import { queryClient } from '@/src/queries/client';
 import { courseQuery, COURSES_KEY } from '@/src/queries/course';
-import { DECKS_KEY } from '@/src/queries/deck';
+import { coursesToPractise, deckQuery, DECKS_KEY } from '@/src/queries/deck';
 import { ignoreFailure } from '@/src/services/failure';
 import { labFiles } from '@/src/storage/lab-files';
 import { currentStorage } from '@/src/storage/places';
+import { useWorkStore } from '@/src/stores/work.store';
 import { downloadCourse } from './course-download';
 import { isKept, keptCourses, type KeptCourse } from './kept-courses';
 import { filesFor } from './needs';
@@ -33,6 +34,10 @@ async function updateContent(catalogue: Catalogue): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: DECKS_KEY }, { cancelRefetch: false });
   for (const kept of await keptCourses()) {
     await updateKeptCourse(kept, catalogue).catch(ignoreFailure);
+  }
+  // So that Practice works offline on courses that were taken on another device.
+  for (const { id } of coursesToPractise(catalogue, useWorkStore.getState().lessons)) {
+    await queryClient.prefetchQuery(deckQuery(id));
   }
 }
 

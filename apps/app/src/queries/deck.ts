@@ -1,4 +1,5 @@
-import type { Course } from '@datacairn/core/api';
+import type { Catalogue, CatalogueCourse, Course } from '@datacairn/core/api';
+import type { MarksByLesson } from '@datacairn/core/progress';
 import { z } from 'zod';
 import { cachedQuery, type CachedQuery } from './cached-query';
 import { queryClient } from './client';
@@ -15,6 +16,16 @@ const deckSchema = z.object({
   ),
 });
 export type Deck = z.infer<typeof deckSchema>;
+
+/** The courses that the learner has begun and may still open. */
+export function coursesToPractise(
+  { courses }: Catalogue,
+  progress: MarksByLesson,
+): CatalogueCourse[] {
+  return courses.filter(
+    ({ locked, lessons }) => !locked && lessons.some(({ id }) => id in progress),
+  );
+}
 
 function deckOf({ id, content_version, lessons }: Course): Deck {
   return {

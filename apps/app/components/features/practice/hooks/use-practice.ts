@@ -2,7 +2,7 @@ import { planPractice } from '@datacairn/core/practice';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCatalogue } from '@/src/queries/catalogue';
-import { deckQuery, type Deck } from '@/src/queries/deck';
+import { coursesToPractise, deckQuery, type Deck } from '@/src/queries/deck';
 import { useOnline } from '@/src/stores/connection.store';
 import { useWorkStore } from '@/src/stores/work.store';
 import { useProgress } from '@/src/sync/progress';
@@ -28,7 +28,6 @@ function combine(results: UseQueryResult<Deck>[]): Decks {
   return { decks: error && decks.length === 0 ? undefined : decks, error };
 }
 
-/** Today's plan, over the courses that the learner has begun and may still open. */
 export function usePractice(): PracticeQuery {
   const catalogue = useCatalogue();
   const progress = useProgress();
@@ -38,10 +37,7 @@ export function usePractice(): PracticeQuery {
   const awaitsFirstSync = useWorkStore((state) => online && !state.pulled);
 
   const courses = useMemo(
-    () =>
-      catalogue.data?.courses.filter(
-        (course) => !course.locked && course.lessons.some((lesson) => lesson.id in progress),
-      ),
+    () => catalogue.data && coursesToPractise(catalogue.data, progress),
     [catalogue.data, progress],
   );
   const queries = (courses ?? []).map((course) => deckQuery(course.id));
