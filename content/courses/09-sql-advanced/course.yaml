@@ -8,3 +8,8 @@ outcomes:
   - Look up historical values with ASOF joins
   - Discover which products sell together
 lessons:
+  - subtotals-pivots
+  - lists-patterns
+  - gaps-islands
+  - asof-joins
+  - basket-analysis
