@@ -8,3 +8,8 @@ outcomes:
   - Remove duplicates by a rule that you can explain
   - Reconcile cleaned data with control totals
 lessons:
+  - profile-first
+  - repair-text
+  - parse-values
+  - duplicates
+  - prove-it-clean
