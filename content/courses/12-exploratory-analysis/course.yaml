@@ -8,3 +8,8 @@ outcomes:
   - Measure relationships and expose confounders
   - Locate an anomaly and size its cost
 lessons:
+  - distributions
+  - outliers
+  - relationships
+  - confounding
+  - chase-an-anomaly
