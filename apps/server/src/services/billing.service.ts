@@ -10,6 +10,7 @@ import {
   type Plans,
   type PortalRequest,
 } from '@datacairn/core/api';
+import { APP_SCHEME } from '@datacairn/core/brand';
 import { addDays } from 'date-fns';
 import { ApiError } from '../api-error';
 import type { Clock } from '../clock';
@@ -24,8 +25,6 @@ import {
 } from '../repositories/entitlements.repository';
 import { lockProfile } from '../repositories/profiles.repository';
 import type { BillingSettings } from '../settings';
-
-const APP_SCHEME = 'datacairn:';
 
 /** Far longer than any vendor goes on retrying. */
 const WEBHOOK_MEMORY_DAYS = 90;
@@ -98,7 +97,7 @@ export class BillingService {
     { return_url = this.webOrigins[0], ...choice }: CheckoutRequest | PortalRequest,
   ): HostedPage {
     const { protocol, origin, href } = new URL(return_url);
-    if (protocol !== APP_SCHEME && !this.webOrigins.includes(origin)) {
+    if (protocol !== `${APP_SCHEME}:` && !this.webOrigins.includes(origin)) {
       throw new ApiError('invalid_request', { message: 'return_url: must lead back to Datacairn' });
     }
     const customer = subscription?.customer_ref
