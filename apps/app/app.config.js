@@ -6,10 +6,9 @@ const APP_ID = 'com.datacairn.app';
 
 // Firebase's plugins fail without its configuration files.
 const firebasePlugins =
-  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+  GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST
     ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
     : [];
-const linkHost = PUBLIC_URL?.startsWith('https:') ? new URL(PUBLIC_URL).hostname : undefined;
 
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = ({ projectRoot }) => {
@@ -28,7 +27,6 @@ module.exports = ({ projectRoot }) => {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
       googleServicesFile: GOOGLE_SERVICES_PLIST,
-      associatedDomains: linkHost && [`applinks:${linkHost}`],
     },
     android: {
       package: APP_ID,
@@ -38,14 +36,6 @@ module.exports = ({ projectRoot }) => {
         foregroundImage: image('adaptive-icon.png'),
         backgroundColor: palette.dark['brand-tint'],
       },
-      intentFilters: linkHost && [
-        {
-          action: 'VIEW',
-          autoVerify: true,
-          category: ['BROWSABLE', 'DEFAULT'],
-          data: [{ scheme: 'https', host: linkHost, pathPrefix: '/courses' }],
-        },
-      ],
     },
     web: {
       bundler: 'metro',

@@ -10,9 +10,17 @@ module.exports = {
     displayName: os,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.m?[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'metro', platform: os },
+          plugins: ['dynamic-import-node'],
+        },
+      ],
+    },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|shopify|formatjs|noble|birpc|escape-goat|react-error-boundary|p-limit|yocto-queue))',
+      '/node_modules/(?!@?(react-native|expo|react-navigation|standard-navigation|shopify|formatjs|noble|d3-|internmap|birpc|escape-goat|react-error-boundary|p-limit|yocto-queue))',
       '/(babel-preset|plugin)/',
     ],
     moduleNameMapper: {

@@ -14,7 +14,7 @@ const services = {
   crashReporter: undefined,
   googleEndpoints: GOOGLE_ENDPOINTS,
 };
-const patiently = { timeout: 60_000 };
+const patiently = { timeout: 40_000 };
 
 const seen = (text: string | RegExp) => screen.findAllByText(text, {}, patiently);
 const press = async (text: string | RegExp) => fireEvent.press((await seen(text))[0]);

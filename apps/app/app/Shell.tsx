@@ -16,11 +16,10 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { useLanguageReady } from '@/src/i18n/use-language';
 import { useDirection, useLocale } from '@/src/i18n/use-locale';
 import { EngineHost } from '@/src/lab/EngineHost';
-import { useServices } from '@/src/services/app-services';
 import { useColours, useScheme } from '@/src/theme/colours';
 import { useApplyTheme } from '@/src/theme/use-apply-theme';
 
-import { linkingFor } from './linking';
+import { LINKING } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 const DOCUMENT_TITLE: DocumentTitleOptions = {
@@ -30,12 +29,10 @@ const DOCUMENT_TITLE: DocumentTitleOptions = {
 
 /** The navigator in its theme, language and direction, with all that floats above it. */
 export function Shell(): ReactNode {
-  const { serverUrl } = useServices();
   const isDark = useScheme() === 'dark';
   const { page } = useColours();
   const locale = useLocale();
   const direction = useDirection();
-  const linking = useMemo(() => linkingFor(serverUrl), [serverUrl]);
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: page } };
@@ -52,7 +49,7 @@ export function Shell(): ReactNode {
     <Directed direction={direction} className="flex-1 bg-page">
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <NavigationContainer
-        linking={linking}
+        linking={LINKING}
         theme={theme}
         direction={direction}
         documentTitle={DOCUMENT_TITLE}

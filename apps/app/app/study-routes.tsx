@@ -19,7 +19,10 @@ function load(): void {
   // One import for all, since Metro moves code that two imports share into the first download.
   import('./routes/study').then(
     (routes) => useStudyCode.setState({ routes }),
-    () => useStudyCode.setState({ error: new Failure('unreachable') }),
+    (error: Error) =>
+      useStudyCode.setState({
+        error: error.name === 'AsyncRequireError' ? new Failure('unreachable') : error,
+      }),
   );
 }
 

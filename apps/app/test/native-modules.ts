@@ -35,3 +35,9 @@ jest.mock('expo-constants', () => ({
     expoConfig: jest.requireActual('../app.config')({ projectRoot: '.' }),
   },
 }));
+
+// Outside a release build, the editor's web view asks where Metro is.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: process.env.SERVER_URL, bundleLoadedFromServer: false }),
+}));

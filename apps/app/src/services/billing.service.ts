@@ -6,6 +6,7 @@ import {
   type PaidPlan,
   type Plans,
 } from '@datacairn/core/api';
+import { APP_SCHEME } from '@datacairn/core/brand';
 import { createURL, openURL } from 'expo-linking';
 
 import { request } from './http';
@@ -25,7 +26,7 @@ function readEntitlement(): Promise<Entitlement> {
 }
 
 async function openHostedPage(url: string, fields?: { plan: PaidPlan }): Promise<void> {
-  const data = { ...fields, return_url: createURL(PAYWALL_PATH) };
+  const data = { ...fields, return_url: createURL(PAYWALL_PATH, { scheme: APP_SCHEME }) };
   const page = await request({ method: 'POST', url, data }, hostedPageSchema);
   await openURL(page.url);
 }

@@ -1,5 +1,8 @@
 export const PRODUCT_NAME = 'Datacairn';
 
+/** Links into the phone app start with this. */
+export const APP_SCHEME = 'datacairn';
+
 export const LOGO_GRID = 48;
 
 /** The cairn: three stones, from the top down. */
