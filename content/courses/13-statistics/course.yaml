@@ -8,3 +8,8 @@ outcomes:
   - Test a difference and correct for many tests
   - Fit and question a regression line
 lessons:
+  - sampling-variation
+  - confidence-intervals
+  - bootstrap
+  - hypothesis-tests
+  - regression
