@@ -8,3 +8,8 @@ outcomes:
   - Catch sample-ratio mismatch and peeking
   - Sharpen a result with CUPED
 lessons:
+  - design-and-power
+  - read-a-test
+  - sample-ratio-mismatch
+  - peeking
+  - cuped
