@@ -44,6 +44,8 @@ module.exports = ({ projectRoot }) => {
       themeColor: palette.fixed.action,
     },
     plugins: [
+      // Firebase's iOS packages, which are always linked, need dynamic frameworks.
+      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       'expo-font',
       'expo-secure-store',
       'expo-web-browser',

@@ -49,6 +49,10 @@ export function LessonFrame({ course, lesson, steps, current }: LessonFrameProps
   }
 
   function toCourse(): void {
+    // Where the course is not on the stack, it takes the place of the first step opened.
+    const { routes, index } = navigation.getState();
+    const firstStep = routes.findLastIndex(({ name }) => name !== 'Lesson') + 1;
+    if (index > firstStep) navigation.pop(index - firstStep);
     navigation.popTo('Course', { course: course.slug });
   }
 
