@@ -8,3 +8,8 @@ outcomes:
   - Predict which row groups a filter skips
   - Choose a sort order for a workload
 lessons:
+  - rows-versus-columns
+  - inside-a-file
+  - encodings
+  - predicate-pushdown
+  - choose-a-layout
