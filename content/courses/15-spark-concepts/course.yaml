@@ -8,3 +8,8 @@ outcomes:
   - Combine partial results correctly
   - Diagnose skew and cure it with salting
 lessons:
+  - jobs-stages-tasks
+  - plans-and-shuffles
+  - map-and-reduce
+  - diagnose-skew
+  - salting
