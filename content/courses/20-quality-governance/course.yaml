@@ -8,3 +8,8 @@ outcomes:
   - Measure the risk of re-identifying a person
   - Audit access against permissions
 lessons:
+  - quality-contracts
+  - observability
+  - ownership-retention
+  - privacy
+  - access-audits
