@@ -8,3 +8,8 @@ outcomes:
   - Report what was true at any past moment
   - Plan compaction and safe file clean-up
 lessons:
+  - dimensional-design
+  - changing-dimensions
+  - point-in-time
+  - time-travel
+  - table-maintenance
