@@ -101,8 +101,9 @@ export function CourseScreen({ course }: { course: Course }): ReactNode {
               />
             )}
           </Card>
-          <Outcomes outcomes={course.outcomes} />
+          {isWide && <Outcomes outcomes={course.outcomes} />}
         </SplitView>
+        {!isWide && <Outcomes outcomes={course.outcomes} />}
       </ScrollArea>
       {nextLesson && (
         <PinnedBar className="gap-5">
