@@ -8,3 +8,8 @@ outcomes:
   - Replay a change feed into current state
   - Make a load idempotent and find the days to repair
 lessons:
+  - raw-to-refined
+  - incremental-loads
+  - change-data-capture
+  - idempotency
+  - orchestration
