@@ -119,6 +119,7 @@ test('the editor completes, undoes a reset, saves, and traps no keyboard', async
   await writeCode(page, 'FROM ');
   await keyboard.type('custom');
   await expect(page.getByRole('option').first()).toHaveText('customers');
+  await expect(page.getByRole('listbox')).toBeInViewport({ ratio: 0.9 });
   await keyboard.press('Tab');
   await keyboard.type('\nSELECT');
   await button(page, /^customers .* rows$/).click();

@@ -53,7 +53,7 @@ export default function CodeEditor(props: CodeEditorProps): ReactNode {
       doc: latest().code,
       extensions: [
         languageSlot.of([]),
-        baseSetup((event) => {
+        baseSetup(host.current, (event) => {
           lastEdit.current = Math.max(lastEdit.current, latest().seenEdit) + 1;
           latest().onEvent(event, lastEdit.current);
         }),

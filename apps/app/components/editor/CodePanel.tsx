@@ -80,10 +80,12 @@ export function CodePanel({
       )}
       style={style}
     >
-      <View className="flex-row items-center bg-editor-raised pe-1 ps-4">
-        <Text variant="eyebrow" language="en" className="me-auto text-syntax-string">
-          {languageName}
-        </Text>
+      <View className="flex-row flex-wrap items-center bg-editor-raised pe-1 ps-4">
+        <View className="grow items-start">
+          <Text variant="eyebrow" language="en" className="text-syntax-string">
+            {languageName}
+          </Text>
+        </View>
         <StripButton
           iconOnly
           icon="corner-up-left"

@@ -33,12 +33,12 @@ interface ResultViewProps extends ViewOptions {
   maxHeight?: number;
 }
 
-function RowCount({ count }: { count: number }): ReactNode {
+function RowCount({ count, isGrid }: { count: number; isGrid: boolean }): ReactNode {
   const { t } = useTranslation();
   const total = useFormat().number(count);
   return (
     <Text variant="caption" typeface="regular" className="px-2 py-2.5 text-ink-muted">
-      {count > LAB_LIMITS.gridRows
+      {isGrid && count > LAB_LIMITS.gridRows
         ? t('results.someRows', { count, total, shown: LAB_LIMITS.gridRows })
         : t('results.rows', { count, total })}
     </Text>
@@ -73,7 +73,7 @@ export const ResultView = memo(function ResultView({
             compact={isPhone && kinds.length > 2}
           />
         )}
-        <RowCount count={table.rows.length} />
+        <RowCount count={table.rows.length} isGrid={!plan} />
       </View>
       {plan?.choices && plan.choices.length > 1 && (
         <View className="-mb-2 flex-row px-2">

@@ -28,7 +28,8 @@ const highlighting = HighlightStyle.define([
 
 const theme = EditorView.theme(
   {
-    '&': { height: '100%', color: colours['editor-text'], background: colours.editor },
+    '&': { color: colours['editor-text'], direction: 'ltr' },
+    '&.cm-editor': { height: '100%', background: colours.editor },
     '&.cm-focused': { outline: 'none' },
     '.cm-scroller': {
       fontFamily,

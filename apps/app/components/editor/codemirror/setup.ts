@@ -2,7 +2,13 @@ import { autocompletion } from '@codemirror/autocomplete';
 import { history } from '@codemirror/commands';
 import { bracketMatching, indentOnInput } from '@codemirror/language';
 import { EditorState, Transaction, type Extension } from '@codemirror/state';
-import { EditorView, highlightActiveLine, lineNumbers, placeholder } from '@codemirror/view';
+import {
+  EditorView,
+  highlightActiveLine,
+  lineNumbers,
+  placeholder,
+  tooltips,
+} from '@codemirror/view';
 import type { LabLanguage } from '@datacairn/core/check';
 import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
 
@@ -37,8 +43,14 @@ function reportEdits(emit: (event: EditorEvent) => void): Extension {
   ];
 }
 
+/** Where the symbol row shows, suggestions stay over the code, clear of it and of Run and Check. */
+function tooltipSpace({ dom, scrollDOM }: EditorView): DOMRect {
+  const hasSymbolRow = dom.offsetHeight > scrollDOM.offsetHeight;
+  return (hasSymbolRow ? scrollDOM : document.body).getBoundingClientRect();
+}
+
 /** What every editor has, for as long as it lives. */
-export function baseSetup(emit: (event: EditorEvent) => void): Extension {
+export function baseSetup(host: Element | null, emit: (event: EditorEvent) => void): Extension {
   return [
     editorLook,
     lineNumbers(),
@@ -49,6 +61,8 @@ export function baseSetup(emit: (event: EditorEvent) => void): Extension {
     bracketMatching(),
     // With nothing preselected, Enter after a finished word starts a new line.
     autocompletion({ icons: false, selectOnOpen: false, interactionDelay: 0 }),
+    // Inside the panel, its edges would cut the suggestions off.
+    tooltips({ parent: host?.closest('main') ?? document.body, tooltipSpace }),
     errorLine,
     editorKeys((kind, code) => emit({ kind, code })),
     reportEdits(emit),

@@ -20,7 +20,7 @@ import { allPoints, type ChartData } from './series';
 
 const ROW_HEIGHT = 28;
 const HEADER_HEIGHT = 22;
-const TITLE_HEIGHT = 22;
+const TITLE_HEIGHT = 16;
 const TILE_GAP = 2;
 const SHADES = 20;
 
@@ -68,8 +68,9 @@ export function heatMapScene(data: ChartData, { width }: Size): Scene {
   const tileWidth = Math.max(1, band.bandwidth() - TILE_GAP);
   const tileHeight = ROW_HEIGHT - TILE_GAP;
   const centreX = (name: string): number => (band(name) ?? 0) + band.bandwidth() / 2;
-  const centreY = (row: number): number => HEADER_HEIGHT + (row + 0.5) * ROW_HEIGHT;
-  const height = centreY(rowNames.length - 0.5) + (data.xName ? TITLE_HEIGHT : 0);
+  const top = HEADER_HEIGHT + (data.xName ? TITLE_HEIGHT : 0);
+  const centreY = (row: number): number => top + (row + 0.5) * ROW_HEIGHT;
+  const height = centreY(rowNames.length - 0.5);
 
   const readings = data.series.flatMap(({ name: series, points }, row) =>
     points.map((point): Reading => ({ x: centreX(point.label), y: centreY(row), series, point })),
@@ -96,13 +97,19 @@ export function heatMapScene(data: ChartData, { width }: Size): Scene {
         .join(''),
     })),
     labels: [
-      ...axisLabels(headers, columns.map(centreX), HEADER_HEIGHT / 2, width),
+      ...axisLabels(headers, columns.map(centreX), top - HEADER_HEIGHT / 2, width),
       ...rowNames.map((name, row): Label => {
         const x = left - LABEL_GAP;
         return { x, y: centreY(row), text: fitText(name, x), anchor: 'end' };
       }),
       ...(widestText(values.map(({ text }) => text)) <= tileWidth ? values : []),
-      { x: (left + width) / 2, y: height - 8, text: data.xName, anchor: 'middle', strong: true },
+      {
+        x: (left + width) / 2,
+        y: TITLE_HEIGHT / 2,
+        text: data.xName,
+        anchor: 'middle',
+        strong: true,
+      },
     ],
   };
 }

@@ -56,6 +56,11 @@ describe('planFromSpec', () => {
     });
   });
 
+  it('draws no bar for each of thousands of rows', () => {
+    const rows = Array.from({ length: 5000 }, (_, order): Row => ['Bern', order]);
+    expect(planFromSpec(table('city orders', ...rows), spec)).toBeUndefined();
+  });
+
   it('gives up on a result without those columns or without numbers', () => {
     expect(planFromSpec(table('city n', ['Bern', 3]), spec)).toBeUndefined();
     expect(planFromSpec(table('city orders', ['Bern', '3']), spec)).toBeUndefined();

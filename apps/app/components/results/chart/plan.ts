@@ -21,6 +21,7 @@ interface Profile {
 
 const MAX_CATEGORIES = 60;
 const MAX_SERIES = 8;
+const MAX_BARS = 240;
 const PERIOD_TEXT = /^\d{4}(-?[QWH]\d{1,2}|-\d\d(-\d\d.*)?)?$/;
 const ID_NAME = /(^|_)id$/i;
 
@@ -98,7 +99,7 @@ function keyedPlans(table: ResultTable, columns: Profile[]): ChartPlan[] {
 
 /** The charts that suit a result: at most one of each kind, and maybe none. */
 export function suggestCharts(table: ResultTable): ChartPlan[] {
-  if (table.rows.length < 2 || table.columns.length < 2) return [];
+  if (table.rows.length < 2 || table.columns.length > MAX_CATEGORIES) return [];
   const columns = profileColumns(table);
   const plans = keyedPlans(table, columns);
   const [x, ...choices] = columns.filter(({ isMeasure }) => isMeasure).map(({ index }) => index);
@@ -121,7 +122,15 @@ export function planFromSpec(table: ResultTable, spec: ChartSpec): ChartPlan | u
   const hasNumbers = y.every((column) =>
     allPresent(columnCells(table, column), (cell) => cellType(cell) === 'number'),
   );
-  const isBanded = spec.kind === 'bar' || spec.kind === 'heatmap';
-  const fits = !isBanded || countDistinct(table, x) <= MAX_CATEGORIES * 2;
+  // A learner's wrong result may have the author's columns and thousands of rows.
+  const maxRows = {
+    bar: MAX_BARS,
+    heatmap: MAX_CATEGORIES ** 2,
+    line: Infinity,
+    scatter: Infinity,
+  };
+  const fits =
+    table.rows.length <= maxRows[spec.kind] &&
+    (series === undefined || countDistinct(table, series) <= MAX_CATEGORIES);
   return hasNumbers && fits ? { kind: spec.kind, x, y, series } : undefined;
 }

@@ -45,8 +45,10 @@ export const LABEL_SIZE = 12;
 export const LABEL_GAP = 8;
 const CHAR_WIDTH = LABEL_SIZE * 0.6;
 
+/** An estimate, since SVG text cannot be measured before it is drawn. */
 export function widestText(texts: string[]): number {
-  return (max(texts, ({ length }) => length) ?? 0) * CHAR_WIDTH;
+  const chars = max(texts, (text) => text.length + (text.match(/[MWmw]/g)?.length ?? 0) * 0.75);
+  return (chars ?? 0) * CHAR_WIDTH;
 }
 
 export function fitText(text: string, width: number): string {

@@ -31,7 +31,9 @@ export interface GridLayout {
 export const CELL_PADDING = 12;
 const CHAR_WIDTH = 8;
 const ROW_HEIGHT = 36;
-const MAX_CHARS = 32;
+const MAX_CHARS = 36;
+/** Enough for the longest integer or DECIMAL in full. */
+const MAX_DIGITS = 44;
 /** Any further apart, and the eye loses its way from a name to its figure. */
 const MAX_STRETCH = 1.75;
 const MAX_ALIGNED_FRACTION = 5;
@@ -52,7 +54,8 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
     const longest = isNumeric ? (max(texts, fractionChars) ?? 0) : 0;
     const fraction = longest <= MAX_ALIGNED_FRACTION ? longest : 0;
     const lengths = texts.map((text) => text.length + (fraction && fraction - fractionChars(text)));
-    const width = Math.min(MAX_CHARS, Math.max(name.length, ...lengths)) * charWidth;
+    const width =
+      Math.min(isNumeric ? MAX_DIGITS : MAX_CHARS, Math.max(name.length, ...lengths)) * charWidth;
     return { index, name, isNumeric, fractionChars: fraction, width: width + 2 * CELL_PADDING };
   });
 

@@ -8,18 +8,19 @@ import { Shortcuts } from '@/components/workbench/Shortcuts';
 import { useIsWide } from '@/src/hooks/use-breakpoint';
 
 import type { LabSession } from '../hooks/use-lab';
+import { isTextLarge } from '../large-text';
 
 export function LabActions({ session }: { session: LabSession }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { runner, code, isPassed } = session;
-  // Three buttons with icons are too much for a phone's width.
-  const withIcons = isWide || !isPassed;
-  const width = isWide ? 'min-w-36' : 'min-w-[28%] grow px-3';
+  // Beside a third button or large text, a phone has no width left for icons.
+  const withIcons = isWide || (!isPassed && !isTextLarge());
+  const width = isWide ? 'min-w-36' : 'min-h-[44px] min-w-[28%] grow px-[12px]';
 
   return (
-    <PinnedBar className="flex-wrap gap-2 py-2 lg:gap-3 lg:py-3">
-      {isWide && <Shortcuts withCheck />}
+    <PinnedBar className="flex-wrap gap-[8px] py-[8px] lg:gap-3 lg:py-3">
+      {isWide && !isTextLarge() && <Shortcuts withCheck />}
       <RunButton
         runner={runner}
         variant="secondary"

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
 import { panelHeightFor } from '@/components/editor/panel-height';
@@ -11,6 +11,7 @@ import { ScrollPane } from '@/components/workbench/ScrollPane';
 import { useIsWide } from '@/src/hooks/use-breakpoint';
 
 import { PANES, useLab } from '../hooks/use-lab';
+import { isTextLarge } from '../large-text';
 import type { LabWork } from '../types';
 import { LabActions } from './LabActions';
 import { LabCode } from './LabCode';
@@ -34,56 +35,68 @@ export function LabLayout(work: LabWork): ReactNode {
   const editor = useRef<EditorHandle>(null);
   const session = useLab(work, editor);
   const [height, setHeight] = useState(0);
+  // Very large text leaves the panes no height, so they then keep some and scroll as a whole.
+  const scrolls = isTextLarge();
+  const hasRoom = height >= ROOM_FOR_REMINDER && !scrolls;
   const pane = isWide ? undefined : session.pane;
 
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <Column className="flex-1 flex-row gap-6">
-        {isWide && (
-          <View className="w-2/5">
-            <ScrollPane label={t('lab.pane.task')} contentContainerClassName="gap-8 pb-6 pe-2 pt-2">
-              <Task session={session} />
-              <LabTables session={session} />
-            </ScrollPane>
-          </View>
-        )}
-        <View className="flex-1 gap-3 pb-3 pt-1">
-          {pane && (
-            <Segments
-              label={t('lab.panes')}
-              options={PANES.map((value) => ({ value, label: t(`lab.pane.${value}`) }))}
-              value={pane}
-              onChange={session.show}
-            />
-          )}
-          <EngineNotice runner={session.runner} />
-          {pane === 'task' && (
-            <ScrollPane label={t('lab.pane.task')} contentContainerClassName="py-2">
-              <Task session={session} />
-            </ScrollPane>
-          )}
-          {pane && (
-            <KeptPane isShown={pane === 'tables'} className="flex-1">
-              <ScrollPane label={t('lab.pane.tables')}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+        contentContainerClassName={scrolls ? 'min-h-[680px] flex-1' : 'flex-1'}
+      >
+        <Column className="flex-1 flex-row gap-6">
+          {isWide && (
+            <View className="w-2/5">
+              <ScrollPane
+                label={t('lab.pane.task')}
+                contentContainerClassName="gap-8 pb-6 pe-2 pt-2"
+              >
+                <Task session={session} />
                 <LabTables session={session} />
               </ScrollPane>
-            </KeptPane>
-          )}
-          {pane === 'code' && height >= ROOM_FOR_REMINDER && <TaskReminder lab={work.lab} />}
-          <KeptPane
-            isShown={isWide || pane === 'code'}
-            className={isWide ? 'z-10 max-h-[56%]' : 'z-10 flex-1'}
-            style={isWide && { height: panelHeightFor(work.code, isWide) }}
-          >
-            <LabCode session={session} editorRef={editor} />
-          </KeptPane>
-          {(isWide || pane === 'result') && (
-            <View className="flex-1">
-              <LabResult session={session} />
             </View>
           )}
-        </View>
-      </Column>
+          <View className="flex-1 gap-3 pb-3 pt-1">
+            {pane && (
+              <Segments
+                label={t('lab.panes')}
+                options={PANES.map((value) => ({ value, label: t(`lab.pane.${value}`) }))}
+                value={pane}
+                onChange={session.show}
+              />
+            )}
+            <EngineNotice runner={session.runner} />
+            {pane === 'task' && (
+              <ScrollPane label={t('lab.pane.task')} contentContainerClassName="py-2">
+                <Task session={session} />
+              </ScrollPane>
+            )}
+            {pane && (
+              <KeptPane isShown={pane === 'tables'} className="flex-1">
+                <ScrollPane label={t('lab.pane.tables')}>
+                  <LabTables session={session} />
+                </ScrollPane>
+              </KeptPane>
+            )}
+            {pane === 'code' && hasRoom && <TaskReminder lab={work.lab} />}
+            <KeptPane
+              isShown={isWide || pane === 'code'}
+              className={isWide ? 'max-h-[56%]' : 'flex-1'}
+              style={isWide && { height: panelHeightFor(work.code, isWide) }}
+            >
+              <LabCode session={session} editorRef={editor} />
+            </KeptPane>
+            {(isWide || pane === 'result') && (
+              <View className="flex-1">
+                <LabResult session={session} />
+              </View>
+            )}
+          </View>
+        </Column>
+      </ScrollView>
       <LabActions session={session} />
     </View>
   );

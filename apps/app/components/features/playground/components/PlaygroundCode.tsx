@@ -43,7 +43,7 @@ export function PlaygroundCode({
     <>
       <CodePanel
         {...panel}
-        className={fills ? 'z-10 min-h-36 grow' : 'z-10 max-h-[400px]'}
+        className={fills ? 'min-h-36 grow' : 'max-h-[400px]'}
         style={!fills && { height: panelHeightFor(code, isWide) }}
         language={language}
         tables={tables}

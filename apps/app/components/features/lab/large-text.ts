@@ -1,0 +1,5 @@
+import { textScale } from '@/components/results/grid/text-scale';
+
+export function isTextLarge(): boolean {
+  return textScale() >= 1.4;
+}
