@@ -11,8 +11,6 @@ const SEND_TYPING_WITHIN_MS = 3000;
 interface SavedCode {
   code: string;
   setCode: (code: string) => void;
-  /** Code over the limit stays in the editor but is not saved. */
-  tooLong: boolean;
 }
 
 function fits(code: string): boolean {
@@ -46,5 +44,5 @@ export function useSavedCode(
   );
 
   const code = typed?.labId === lab.id ? typed.code : (saved ?? lab.starter_code);
-  return { code, setCode, tooLong: !fits(code) };
+  return { code, setCode };
 }
