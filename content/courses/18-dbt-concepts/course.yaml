@@ -8,3 +8,8 @@ outcomes:
   - Write data tests and find untested models
   - Choose materialisations and debug a failed build
 lessons:
+  - models-layers
+  - references-lineage
+  - data-tests
+  - materialisations
+  - debug-a-build
