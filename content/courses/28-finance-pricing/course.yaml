@@ -8,3 +8,8 @@ outcomes:
   - Split a change into price, volume and mix
   - Estimate elasticity and value a price change
 lessons:
+  - profit-and-loss
+  - unit-economics
+  - price-volume-mix
+  - elasticity
+  - price-and-invest
