@@ -8,3 +8,8 @@ outcomes:
   - Estimate a survival curve from censored data
   - Calculate lifetime value and payback by channel
 lessons:
+  - cohort-tables
+  - who-returns
+  - customer-states
+  - survival
+  - lifetime-value
