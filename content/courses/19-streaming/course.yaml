@@ -8,3 +8,8 @@ outcomes:
   - Set a watermark that balances speed and completeness
   - Deduplicate and join streams with bounded state
 lessons:
+  - logs-two-clocks
+  - windows
+  - watermarks
+  - delivery-guarantees
+  - stream-joins
