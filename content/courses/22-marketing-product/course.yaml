@@ -8,3 +8,8 @@ outcomes:
   - Compare attribution models
   - Measure the incremental effect of a campaign
 lessons:
+  - acquisition-economics
+  - funnels
+  - attribution
+  - engagement
+  - incrementality
