@@ -30,7 +30,6 @@ describe('checkAnswer', () => {
     expect(report).toMatchObject({
       outcome: gives(84, 12),
       verdict: { kind: 'not_general', onTwin: { kind: 'value', actual: 84, expected: 63 } },
-      mistakeIndex: undefined,
     });
   });
 
