@@ -8,3 +8,9 @@ outcomes:
   - Value three investments by their incremental effect
   - Write a memo with evidence, risks and a stop rule
 lessons:
+  - frame-the-question
+  - trust-the-data
+  - voucher-case
+  - coffee-case
+  - capacity-case
+  - executive-decision
