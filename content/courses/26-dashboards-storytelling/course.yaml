@@ -8,3 +8,8 @@ outcomes:
   - Guide a reader from overview to exception
   - Structure a finding for an executive
 lessons:
+  - choose-the-chart
+  - kpi-tiles
+  - honest-comparisons
+  - overview-to-exception
+  - lead-with-the-answer
