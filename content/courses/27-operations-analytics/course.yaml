@@ -8,3 +8,8 @@ outcomes:
   - Set safety stock and reorder points
   - Explain a support backlog with Little's law
 lessons:
+  - delivery-reliability
+  - capacity
+  - inventory
+  - safety-stock
+  - support-queues
