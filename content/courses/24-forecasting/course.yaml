@@ -8,3 +8,8 @@ outcomes:
   - Build exponential smoothing and regression forecasts
   - Backtest models and their intervals
 lessons:
+  - trend-and-season
+  - baselines
+  - smoothing
+  - regression-forecasts
+  - backtesting
