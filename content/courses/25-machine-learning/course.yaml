@@ -8,3 +8,8 @@ outcomes:
   - Choose a threshold by profit
   - Grow a decision stump and run k-means
 lessons:
+  - framing-and-leakage
+  - regularisation
+  - logistic-regression
+  - judge-a-classifier
+  - trees-and-clusters
