@@ -8,3 +8,8 @@ outcomes:
   - Audit AI labels for gaps between languages
   - Decide which cases need human review
 lessons:
+  - review-generated-sql
+  - evaluate-assistants
+  - audit-labels
+  - retrieval-and-privacy
+  - human-review
