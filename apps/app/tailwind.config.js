@@ -11,6 +11,8 @@ module.exports = {
   content: [`${__dirname}/{app,components,src}/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // On a touch screen, hover would stick to whatever was last tapped.
+  future: { hoverOnlyWhenSupported: true },
   theme: {
     extend: {
       colors: { ...themed, ...palette.fixed },

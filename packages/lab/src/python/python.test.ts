@@ -50,6 +50,14 @@ describe('tables', () => {
     expect(await grid('orders.amount[0] == 1.14')).toEqual(['value', 'true']);
   });
 
+  it.each([
+    '(orders.id * 10**9).astype(int).max()',
+    "(orders[['id']] * 1e9).astype({'id': 'int'}).id.max()",
+    'pd.Index([3e9]).astype(int)[0]',
+  ])('cast to int without overflow: %s', async (code) => {
+    expect(await grid(code)).toEqual(['value', '3000000000']);
+  });
+
   it('keep rarer types and their NULLs', async () => {
     expect((await grid('kinds')).slice(1)).toEqual([
       '76100000000000017|255|-100000000000000000000|0.5|true|1969-03-30 02:30:00.25|9999-12-31|07:30:00|[1, 2]|NULL',
