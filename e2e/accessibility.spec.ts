@@ -8,6 +8,18 @@ import { tourScreens } from './support/tour';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+/** Text that is still fading in has less contrast than it will have. */
+function entrancesEnded(page: Page) {
+  return page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== 'running' || effect?.getTiming().iterations === Infinity,
+      ),
+  );
+}
+
 for (const [name, device] of [
   ['light, on a phone', PHONE],
   ['dark and wide', { colorScheme: 'dark' }],
@@ -17,6 +29,7 @@ for (const [name, device] of [
     const page = await newDevice(device);
     const findings: string[] = [];
     await tourScreens(page, site, 'en', async (screen) => {
+      await entrancesEnded(page);
       // The only frame is the engine's, which shows nothing and admits no script.
       const axe = new AxeBuilder({ page })
         .setLegacyMode()

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { coursePath, courses } from './support/content';
 import { earnCertificate } from './support/exam';
 import { expect, FAILED_REQUEST, test } from './support/fixtures';
-import { button, shown } from './support/screens';
+import { button, PHONE, shown } from './support/screens';
 
 const proCourse = courses[3];
 
@@ -28,6 +28,14 @@ test('acceptance 8: a yearly checkout from a locked course unlocks every course'
   await expect(page).toHaveURL(coursePath(proCourse));
   await button(page, 'Back').click();
   await expectLocks(page, 0);
+});
+
+test('a phone shows both plans and Subscribe without scrolling', async ({ learner, newDevice }) => {
+  const phone = await newDevice(PHONE);
+  await learner.open(phone, coursePath(proCourse));
+  for (const name of ['Yearly', 'Monthly'])
+    await expect(phone.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+  await expect(button(phone, 'Subscribe')).toBeInViewport({ ratio: 1 });
 });
 
 test('a declined, an abandoned and an unconfirmed checkout each leave the plan as it was', async ({

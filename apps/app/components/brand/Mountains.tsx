@@ -10,6 +10,8 @@ import { ridgePath } from './terrain';
 
 const WIDTH = 600;
 const HEIGHT = 520;
+/** Cut off here, the picture has its summit in the middle. */
+const BANNER_HEIGHT = 430;
 
 /** A line chart that is also a trail to the summit. */
 const TRAIL = [
@@ -21,8 +23,14 @@ const TRAIL = [
   [372, 150],
 ] as const;
 
+interface MountainsProps {
+  fades?: boolean;
+  /** For a low, wide frame. */
+  banner?: boolean;
+}
+
 /** The alpine backdrop. It fills its parent and can fade into the page at its foot. */
-export function Mountains({ fades = false }: { fades?: boolean }): ReactNode {
+export function Mountains({ fades = false, banner = false }: MountainsProps): ReactNode {
   const id = useId();
   const { page } = useColours();
   const { sky, horizon, sun, snow, peak, ridges } = LANDSCAPE_COLOURS[useScheme()];
@@ -33,7 +41,7 @@ export function Mountains({ fades = false }: { fades?: boolean }): ReactNode {
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        viewBox={`0 0 ${WIDTH} ${banner ? BANNER_HEIGHT : HEIGHT}`}
         preserveAspectRatio="xMidYMid slice"
       >
         <Defs>

@@ -1,5 +1,6 @@
 'use dom';
 
+import { closeCompletion } from '@codemirror/autocomplete';
 import { redo, undo } from '@codemirror/commands';
 import { Compartment } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
@@ -88,7 +89,12 @@ export default function CodeEditor(props: CodeEditorProps): ReactNode {
         // On a phone, the editor is only now coming into view.
         requestAnimationFrame(() => editor.current?.focus());
       },
-      leave: () => editor.current?.contentDOM.blur(),
+      leave: () => {
+        if (!editor.current) return;
+        // Suggestions that are still on their way would open over the result.
+        closeCompletion(editor.current);
+        editor.current.contentDOM.blur();
+      },
       undo: () => editor.current && undo(editor.current),
       redo: () => editor.current && redo(editor.current),
     }),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Mountains } from '@/components/brand/Mountains';
 import { Rise } from '@/components/ui/Rise';
@@ -7,6 +7,10 @@ import { useIsWide } from '@/src/hooks/use-breakpoint';
 
 import { Screen } from './Screen';
 import { useBottomClearance } from './use-bottom-clearance';
+
+/** On a lower screen, the mountains give way to the form. */
+const HEIGHT_FOR_ARTWORK = 700;
+const WIDTH_FOR_TWO_COLUMNS = 640;
 
 interface EntryFrameProps {
   /** The controls in the two top corners. */
@@ -17,7 +21,9 @@ interface EntryFrameProps {
 
 /** The frame of the screens before the Catalogue: mountains above a form, or beside it when wide. */
 export function EntryFrame({ start, end, children }: EntryFrameProps): ReactNode {
-  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const isLow = height < HEIGHT_FOR_ARTWORK;
+  const isWide = useIsWide() || (isLow && width >= WIDTH_FOR_TWO_COLUMNS);
   const paddingBottom = useBottomClearance() + 24;
   return (
     <Screen>
@@ -32,9 +38,9 @@ export function EntryFrame({ start, end, children }: EntryFrameProps): ReactNode
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingBottom }}
         >
-          <View className={isWide ? 'grow' : 'min-h-[200px] grow'}>
+          <View className="grow" style={!isWide && { minHeight: isLow ? 140 : 200 }}>
             {!isWide && <Mountains fades />}
-            <View className="flex-row items-center justify-between p-5">
+            <View className="flex-row items-center justify-between p-[20px]">
               <View>{start}</View>
               {end}
             </View>

@@ -19,10 +19,10 @@ export function Header({ title, width, onBack, children }: HeaderProps): ReactNo
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <Column width={width} className="flex-row items-center gap-3 py-3">
+    <Column width={width} className="flex-row items-center gap-[12px] py-[12px]">
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? goBack} />
       {title !== undefined && (
-        <Text variant="card" heading={1} className="flex-1">
+        <Text variant="card" heading={1} className="min-w-0 flex-1">
           {title}
         </Text>
       )}

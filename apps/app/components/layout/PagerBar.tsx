@@ -17,7 +17,7 @@ interface PagerBarProps {
 export function PagerBar({ width, onPrevious, previousLabel, next }: PagerBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <PinnedBar width={width} className="flex-wrap">
+    <PinnedBar width={width}>
       {onPrevious && (
         <Button
           variant="secondary"

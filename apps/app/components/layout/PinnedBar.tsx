@@ -17,7 +17,10 @@ export function PinnedBar({ width, className, children }: PinnedBarProps): React
   const paddingBottom = useBottomClearance();
   return (
     <View className="border-t border-line bg-page" style={{ paddingBottom }}>
-      <Column width={width} className={classes('flex-row items-center gap-3 py-3', className)}>
+      <Column
+        width={width}
+        className={classes('flex-row items-center flex-wrap gap-[12px] py-[12px]', className)}
+      >
         {children}
       </Column>
     </View>

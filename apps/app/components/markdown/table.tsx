@@ -1,50 +1,72 @@
-import { createContext, use, type ReactNode } from 'react';
+import { directionOf } from '@datacairn/core/locale';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
+import { textScale } from '@/components/results/grid/text-scale';
+import { EdgeShade } from '@/components/ui/EdgeShade';
+import { classes } from '@/src/lib/classes';
+
 import { Restyled } from './blocks';
+import { ProseContext } from './prose';
 
-const CHARACTER_WIDTH = 8.5;
-const CELL_PADDING = 32;
-const WRAP_AT_CHARACTERS = 20;
+const CHARACTER_WIDTH = 8.2;
+const CELL_PADDING = 26;
+const WRAP_AT_CHARACTERS = 40;
+const LEAST_GROWTH = 4;
 
-const ColumnWidths = createContext<number[]>([]);
+interface ColumnSize {
+  width: number;
+  flexGrow: number;
+}
+
+const ColumnSizes = createContext<ColumnSize[]>([]);
 
 function textOf(node: ASTNode): string {
   return node.children.length > 0 ? node.children.map(textOf).join('') : node.content;
 }
 
-/** Long cells wrap, but never inside a word. */
-function widthFor(text: string): number {
-  const longestWord = Math.max(...text.split(' ').map((word) => word.length));
-  return (
-    Math.max(longestWord, Math.min(text.length, WRAP_AT_CHARACTERS)) * CHARACTER_WIDTH +
-    CELL_PADDING
-  );
+/** As narrow as its longest word, so that a phone shows every column; long cells get the rest. */
+function sizeFor(cells: string[]): ColumnSize {
+  const word = Math.max(...cells.flatMap((cell) => cell.split(' ')).map(({ length }) => length));
+  const line = Math.min(Math.max(...cells.map(({ length }) => length)), WRAP_AT_CHARACTERS);
+  return {
+    width: (word * CHARACTER_WIDTH + CELL_PADDING) * textScale(),
+    flexGrow: Math.max(line - word, 0) + LEAST_GROWTH,
+  };
 }
 
-function measureColumns(table: ASTNode): number[] {
-  const widths: number[] = [];
-  for (const cell of table.children
-    .flatMap((section) => section.children)
-    .flatMap((row) => row.children)) {
-    widths[cell.index] = Math.max(widths[cell.index] ?? 0, widthFor(textOf(cell)));
-  }
-  return widths;
+function measureColumns(table: ASTNode): ColumnSize[] {
+  const columns: string[][] = [];
+  const rows = table.children.flatMap((section) => section.children);
+  for (const cell of rows.flatMap((row) => row.children))
+    (columns[cell.index] ??= []).push(textOf(cell));
+  return columns.map(sizeFor);
 }
 
 export function Table({ node, children }: { node: ASTNode; children: ReactNode }): ReactNode {
+  const { language } = use(ProseContext);
+  const [room, setRoom] = useState(Infinity);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const sizes = measureColumns(node);
+  const overflows = sizes.reduce((sum, { width }) => sum + width, 0) > room;
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      className="rounded-panel border border-line bg-card"
-      contentContainerClassName="grow"
-    >
-      <View role="table" className="grow">
-        <ColumnWidths value={measureColumns(node)}>{children}</ColumnWidths>
-      </View>
-    </ScrollView>
+    <View className="overflow-hidden rounded-panel border border-line bg-card">
+      <ScrollView
+        horizontal
+        tabIndex={overflows ? 0 : undefined}
+        className="web:!-outline-offset-2"
+        contentContainerClassName="grow"
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        onScroll={() => setIsScrolled(true)}
+      >
+        <View role="table" className="grow">
+          <ColumnSizes value={sizes}>{children}</ColumnSizes>
+        </View>
+      </ScrollView>
+      {overflows && !isScrolled && <EdgeShade isMirrored={directionOf(language) === 'rtl'} />}
+    </View>
   );
 }
 
@@ -55,12 +77,11 @@ interface TableCellProps {
 }
 
 export function TableCell({ column, isHeader = false, children }: TableCellProps): ReactNode {
-  const width = use(ColumnWidths)[column];
   return (
     <View
       role={isHeader ? 'columnheader' : 'cell'}
-      className={isHeader ? 'bg-sunken px-3 py-2' : 'border-t border-line px-3 py-2'}
-      style={{ width, flexGrow: width }}
+      className={classes('py-2 pe-2 ps-3', isHeader ? 'bg-sunken' : 'border-t border-line')}
+      style={use(ColumnSizes)[column]}
     >
       <Restyled variant="small" typeface={isHeader ? 'bold' : 'regular'}>
         {children}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 const MARKS = {
   chosenRight: { look: 'brand', icon: 'check', text: 'text-brand' },
   chosenWrong: { look: 'danger', icon: 'x', text: 'text-danger' },
-  missed: { look: 'plain', icon: 'check', text: 'text-brand' },
+  missed: { look: 'outlined', icon: 'check', text: 'text-brand' },
 } as const;
 
 function markOf(selected: boolean, isCorrect: boolean | undefined): keyof typeof MARKS | undefined {

@@ -32,7 +32,7 @@ export function QuestionView({ question, chosen, onChange, review }: QuestionVie
 
   return (
     <View className="gap-3">
-      <View className="rounded-panel bg-sunken p-5">
+      <View className="rounded-panel bg-sunken p-[16px] md:p-5">
         <Markdown text={question.prompt} variant="lead" />
       </View>
       {!review && (

@@ -26,9 +26,9 @@ const LOOKS: Record<Look, { frame: string; text: string; icon: ColourToken }> = 
 };
 
 const SIZES: Record<Size, { frame: string; text: TextVariant; icon: number }> = {
-  small: { frame: 'min-h-11 px-4', text: 'small', icon: 16 },
-  medium: { frame: 'min-h-14 px-5', text: 'lead', icon: 20 },
-  large: { frame: 'min-h-16 px-6', text: 'card', icon: 22 },
+  small: { frame: 'min-h-[44px] px-[16px]', text: 'small', icon: 16 },
+  medium: { frame: 'min-h-[56px] px-[20px]', text: 'lead', icon: 20 },
+  large: { frame: 'min-h-[64px] px-[24px]', text: 'card', icon: 22 },
 };
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {

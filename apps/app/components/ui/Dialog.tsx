@@ -36,16 +36,16 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
             onResponderRelease={onClose}
           />
           <View className="max-h-[88%] w-[90%] max-w-md overflow-hidden rounded-dialog border border-line bg-card">
+            <View className="flex-row items-center gap-3 px-[24px] pb-[12px] pt-[24px] sm:px-8 sm:pt-8">
+              <Text variant="section" heading={2} className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+            </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 p-6 sm:p-8"
+              contentContainerClassName="gap-4 px-[24px] pb-[24px] pt-[4px] sm:px-8 sm:pb-8"
             >
-              <View className="flex-row items-center gap-3">
-                <Text variant="section" heading={2} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-              </View>
               {children}
             </ScrollView>
           </View>

@@ -13,6 +13,7 @@ const LOOKS = {
     marker: 'border-outline bg-card',
   },
   brand: { frame: 'border-brand bg-brand-tint', marker: 'border-brand bg-brand' },
+  outlined: { frame: 'border-brand bg-card', marker: 'border-brand bg-brand' },
   danger: { frame: 'border-danger bg-danger-tint', marker: 'border-danger bg-danger' },
 };
 

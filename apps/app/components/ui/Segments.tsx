@@ -27,7 +27,7 @@ export function Segments<Value extends string>({
     <View
       role="tablist"
       aria-label={label}
-      className={classes('flex-row flex-wrap rounded-panel bg-sunken p-1', className)}
+      className={classes('flex-row flex-wrap rounded-panel bg-sunken p-[4px]', className)}
     >
       {options.map((option) => {
         const isActive = option.value === value;
@@ -39,7 +39,7 @@ export function Segments<Value extends string>({
             feedback="tab"
             onPress={() => onChange(option.value)}
             className={classes(
-              'min-h-11 min-w-11 grow items-center justify-center rounded-option px-2',
+              'min-h-[44px] min-w-[44px] grow items-center justify-center rounded-option px-[8px]',
               isActive && 'bg-action',
             )}
           >

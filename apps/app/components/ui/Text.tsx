@@ -32,8 +32,10 @@ const VARIANTS = {
   code: { size: 'text-[0.8125rem] leading-[1.375rem]', typeface: 'mono' },
 } satisfies Record<string, TextStyle>;
 
-// Joined glyphs would hide from a learner which keys make >= or !=.
-const UNJOINED_GLYPHS: NativeTextProps['style'] = { fontVariant: ['no-contextual'] };
+// Joined glyphs would hide from a learner which keys make >= or !=. iOS lacks this variant.
+const UNJOINED_GLYPHS = Platform.select<NativeTextProps['style']>({
+  android: { fontVariant: ['no-contextual'] },
+});
 
 export type TextVariant = keyof typeof VARIANTS;
 
@@ -76,6 +78,7 @@ export function Text({
         className,
       )}
       style={[
+        UNJOINED_GLYPHS,
         {
           fontFamily: fonts.family(typeface ?? preset.typeface, written),
           writingDirection: direction,

@@ -31,7 +31,7 @@ export function TextField({ label, hint, error, className, ...rest }: TextFieldP
         aria-describedby={noteId}
         placeholderTextColor={colours['ink-muted']}
         className={classes(
-          'min-h-[3.75rem] rounded-input border-[1.5px] bg-sunken px-5 text-[1rem] text-ink web:placeholder:text-ink-muted web:!-outline-offset-2',
+          'min-h-[3.75rem] rounded-input border-[1.5px] bg-sunken px-5 text-[1rem] text-ink web:placeholder:text-ink-muted web:placeholder-shown:text-ink web:!-outline-offset-2',
           error === undefined
             ? 'border-outline focus:border-brand'
             : 'border-danger web:!outline-danger',

@@ -64,7 +64,8 @@ export function VerdictNotice({
 }: VerdictNoticeProps): ReactNode {
   const { t } = useTranslation();
   const isCorrect = verdict.kind === 'correct';
-  const sentences = [...verdictSentences(verdict, language, isolate), ...(help ? [help] : [])].map(
+  const advice = help ? [{ key: help.key, params: { name: isolate(help.params.name ?? '') } }] : [];
+  const sentences = [...verdictSentences(verdict, language, isolate), ...advice].map(
     ({ key, params }) => t(key, { ...params }),
   );
   const error = verdictError(verdict);

@@ -7,9 +7,9 @@ body {
   color-scheme: dark;
 }
 
-/* Joined glyphs would hide from a learner which keys make >= or !=. */
+/* Joined glyphs would hide from a learner which keys make >= or !=. Text's own `font` rule would undo this. */
 * {
-  font-variant-ligatures: no-contextual;
+  font-variant-ligatures: no-contextual !important;
 }
 
 :focus-visible {

@@ -41,7 +41,7 @@ const theme = EditorView.theme(
     '@supports (-webkit-touch-callout: none)': { '.cm-scroller': { fontSize: '1rem' } },
     '.cm-content': { padding: '12px 8px 12px 0', outline: 'none', caretColor: colours.brand },
     '.cm-gutters': { border: 'none', background: colours.editor, color: colours['syntax-comment'] },
-    '.cm-lineNumbers .cm-gutterElement': { minWidth: '40px', padding: '0 10px' },
+    '.cm-lineNumbers .cm-gutterElement': { minWidth: '32px', padding: '0 6px 0 10px' },
     '.cm-activeLine': { background: 'none' },
     '&.cm-focused .cm-activeLine': { background: colours['editor-raised'] },
     '& .cm-content .cm-line.cm-errorLine': {
@@ -50,7 +50,7 @@ const theme = EditorView.theme(
     },
     '.cm-line::selection, .cm-line ::selection': { background: colours['action-deep'] },
     '&.cm-focused .cm-matchingBracket': { background: colours['editor-line'] },
-    '.cm-placeholder': { color: colours['syntax-comment'] },
+    '.cm-placeholder': { color: colours['syntax-comment'], textIndent: 0 },
     '.cm-tooltip.cm-tooltip-autocomplete': {
       overflow: 'hidden',
       border: `1px solid ${colours['editor-line']}`,

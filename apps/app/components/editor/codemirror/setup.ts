@@ -14,6 +14,7 @@ import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
 
 import type { GetTables } from './completion';
 import { errorLine } from './error-line';
+import { hangingIndent } from './hanging-indent';
 import { editorKeys } from './keys';
 import { languageSupport } from './languages';
 import { editorLook } from './look';
@@ -56,6 +57,7 @@ export function baseSetup(host: Element | null, emit: (event: EditorEvent) => vo
     lineNumbers(),
     highlightActiveLine(),
     EditorView.lineWrapping,
+    hangingIndent,
     history(),
     indentOnInput(),
     bracketMatching(),

@@ -23,7 +23,7 @@ import { useIsWide } from '@/src/hooks/use-breakpoint';
 import { useGoHome } from '@/src/hooks/use-go-back';
 import { usePageTitle } from '@/src/hooks/use-page-title';
 import { useCourseCertificate } from '@/src/queries/certificates';
-import { useProgress } from '@/src/sync/progress';
+import { useLastLessonId, useProgress } from '@/src/sync/progress';
 
 import { ExamCard } from './components/ExamCard';
 import { LessonRow } from './components/LessonRow';
@@ -36,13 +36,18 @@ export function CourseScreen({ course }: { course: Course }): ReactNode {
   const goHome = useGoHome();
   const isWide = useIsWide();
   const progress = useProgress();
+  const lastLessonId = useLastLessonId();
   const percent = useCoursePercent(course);
   const certificate = useCourseCertificate(course.id);
   usePageTitle(course.title);
 
   const { lessons } = course;
   const unfinished = lessons.filter(({ id }) => progress[id]?.status !== 'done');
-  const [nextLesson] = unfinished;
+  const nextLesson = unfinished.find(({ id }) => id === lastLessonId) ?? unfinished[0];
+  const extent = [
+    t('course.lessons', { count: lessons.length }),
+    t('course.labs', { count: lessons.flatMap(({ labs }) => labs).length }),
+  ];
   const cover = (
     <View className="h-[224px] overflow-hidden rounded-cover">
       <CourseCover area={course.area} seed={course.order} />
@@ -75,20 +80,17 @@ export function CourseScreen({ course }: { course: Course }): ReactNode {
               {certificate && <Badge icon="award" label={t('course.certified')} />}
               {course.is_free && <Badge icon="gift" label={t('course.free')} />}
               <Badge tone="neutral" icon="bar-chart" label={t(`level.${course.level}`)} />
-              <Badge
-                tone="neutral"
-                icon="book-open"
-                label={t('course.lessons', { count: lessons.length })}
-              />
-              <Badge
-                tone="neutral"
-                icon="code"
-                label={t('course.labs', { count: lessons.flatMap(({ labs }) => labs).length })}
-              />
+              <Badge tone="neutral" icon="book-open" label={extent.join(' · ')} />
             </View>
           </View>
-          {!isWide && <View className="max-w-lg">{cover}</View>}
-          <ContentText text={course.summary} variant="lead" className="text-ink-muted" />
+          <View className="gap-6 md:flex-row md:items-center">
+            {!isWide && <View className="md:flex-1">{cover}</View>}
+            <ContentText
+              text={course.summary}
+              variant="lead"
+              className="text-ink-muted md:flex-1"
+            />
+          </View>
           <Card className="gap-1 p-3">
             {lessons.map((lesson) => (
               <LessonRow key={lesson.id} courseSlug={course.slug} lesson={lesson} />
@@ -106,10 +108,9 @@ export function CourseScreen({ course }: { course: Course }): ReactNode {
         {!isWide && <Outcomes outcomes={course.outcomes} />}
       </ScrollArea>
       {nextLesson && (
-        <PinnedBar className="gap-5">
-          <ProgressBar percent={percent} label={t('course.progress')} className="min-w-24 flex-1" />
+        <PinnedBar className="justify-end gap-x-5">
+          <ProgressBar percent={percent} label={t('course.progress')} className="min-w-20 flex-1" />
           <Button
-            className="shrink"
             label={
               lessons.some(({ id }) => id in progress) ? t('common.continue') : t('course.start')
             }

@@ -1,3 +1,4 @@
+import { localise } from '@datacairn/core/locale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/src/hooks/use-go-back';
 import { useScrollReset } from '@/src/hooks/use-scroll-reset';
+import { useLocale } from '@/src/i18n/use-locale';
 import { useHasPro } from '@/src/queries/entitlement';
 
 import { Membership } from './components/Membership';
@@ -25,6 +27,7 @@ interface PaywallScreenProps {
 
 export function PaywallScreen({ courseSlug, outcome }: PaywallScreenProps): ReactNode {
   const { t } = useTranslation();
+  const locale = useLocale();
   const goBack = useGoBack();
   const hasPro = useHasPro();
   const checkout = useCheckout(outcome);
@@ -34,8 +37,8 @@ export function PaywallScreen({ courseSlug, outcome }: PaywallScreenProps): Reac
   return (
     <Screen>
       <ScrollArea ref={scrollView} width="text">
-        <View className="overflow-hidden rounded-card border border-line bg-card">
-          <View className="items-center gap-2 bg-action px-6 py-7">
+        <View className="border-line md:overflow-hidden md:rounded-card md:border md:bg-card">
+          <View className="items-center gap-1 overflow-hidden rounded-card bg-action p-5 md:rounded-none md:p-6">
             <ActionFill radius={0} />
             <IconButton
               icon="x"
@@ -44,15 +47,19 @@ export function PaywallScreen({ courseSlug, outcome }: PaywallScreenProps): Reac
               className="absolute end-3 top-3 bg-black/20 web:!outline-white"
               onPress={goBack}
             />
-            <View className="mb-2 h-[80px] w-[80px] -rotate-6 items-center justify-center rounded-input bg-white">
-              <Logo size={56} />
+            <View className="mb-2 h-[64px] w-[64px] -rotate-6 items-center justify-center rounded-input bg-white md:h-[80px] md:w-[80px]">
+              <Logo size={48} />
             </View>
             <Text variant="hero" heading={1} className="text-center text-white">
               {t('paywall.title')}
             </Text>
-            <Text className="text-center text-white">{t('paywall.lead')}</Text>
+            <Text className="text-center text-white">
+              {course
+                ? t('paywall.leadForCourse', { course: localise(course.title, locale) })
+                : t('paywall.lead')}
+            </Text>
           </View>
-          <View className="gap-5 p-5 md:p-8">
+          <View className="gap-4 pt-4 md:gap-5 md:p-8">
             {hasPro ? (
               <Membership course={course} />
             ) : (

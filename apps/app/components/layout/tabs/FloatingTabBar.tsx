@@ -17,6 +17,9 @@ import { useFloatingShadow } from '@/src/theme/shadows';
 import { useTabs } from './use-tabs';
 
 const MAX_WIDTH = 480;
+/** What four labels need; a small phone gives up its margins for it. */
+const LABELS_WIDTH = 366;
+const LEAST_MARGIN = 4;
 /** Padding and border, on each side. */
 const INSET = 7;
 
@@ -25,7 +28,8 @@ export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
   const tabs = useTabs(props);
   const scheme = useScheme();
   const shadow = useFloatingShadow();
-  const width = Math.min(MAX_WIDTH, useWindowDimensions().width * 0.9);
+  const room = useWindowDimensions().width;
+  const width = Math.min(Math.max(room * 0.9, LABELS_WIDTH), room - 2 * LEAST_MARGIN, MAX_WIDTH);
   const tabWidth = (width - 2 * INSET) / tabs.length;
   const offset = props.state.index * tabWidth * (useDirection() === 'rtl' ? -1 : 1);
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
+import { EdgeShade } from '@/components/ui/EdgeShade';
 import { LeftToRight } from '@/components/ui/LeftToRight';
 
 import { PlainText } from '../PlainText';
@@ -31,6 +32,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
   const list = useRef<FlashListRef<number>>(null);
   const [viewport, setViewport] = useState(0);
   const [page, setPage] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const [isDrawn, setIsDrawn] = useState(false);
   const [opened, setOpened] = useState<OpenedCell>();
 
@@ -66,9 +68,10 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
             horizontal
             tabIndex={layout.width > viewport ? 0 : undefined}
             scrollEventThrottle={16}
-            onScroll={({ nativeEvent }) =>
-              setPage(Math.round(nativeEvent.contentOffset.x / viewport))
-            }
+            onScroll={({ nativeEvent: { contentOffset } }) => {
+              setPage(Math.round(contentOffset.x / viewport));
+              setIsAtEnd(Math.ceil(contentOffset.x) + viewport >= layout.width - 1);
+            }}
           >
             <View
               role="table"
@@ -90,6 +93,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
             </View>
           </ScrollView>
         )}
+        {viewport > 0 && layout.width > viewport + 1 && !isAtEnd && <EdgeShade />}
       </LeftToRight>
       {opened && (
         <Dialog title={clipText(opened.column, 40)} onClose={() => setOpened(undefined)}>

@@ -18,21 +18,23 @@ const TILES = {
   done: 'bg-action',
 };
 
-export function LessonRow({
-  courseSlug,
-  lesson,
-}: {
+interface LessonRowProps {
   courseSlug: string;
   lesson: CourseLesson;
-}): ReactNode {
+  /** Offers the lesson afresh, where a tick and "Done" would say the opposite. */
+  toRevisit?: boolean;
+}
+
+export function LessonRow({ courseSlug, lesson, toRevisit = false }: LessonRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useLessonProgress(lesson.id)?.status ?? 'not_started';
+  const progress = useLessonProgress(lesson.id);
+  const status = progress && !toRevisit ? progress.status : 'not_started';
   const place = { course: courseSlug, lesson: lesson.slug };
 
   return (
     <ListRow
-      detail={t(`course.status.${status}`)}
+      detail={toRevisit ? undefined : t(`course.status.${status}`)}
       onPress={() =>
         navigation.navigate(
           'Lesson',

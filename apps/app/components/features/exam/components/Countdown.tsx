@@ -26,7 +26,7 @@ export function Countdown({ endsAt }: { endsAt: string }): ReactNode {
       role="timer"
       aria-label={t('exam.timeLeft', { time })}
       className={classes(
-        'flex-row items-center justify-center gap-2 rounded-full px-4 py-2',
+        'flex-row items-center justify-center gap-[6px] rounded-full px-[12px] py-[8px]',
         tone.tint,
       )}
     >

@@ -15,15 +15,14 @@ import { useProgress } from '@/src/sync/progress';
 import { Cooldown } from './Cooldown';
 import { ExamRules } from './ExamRules';
 
-function LessonList({
-  course,
-  title,
-  ids,
-}: {
+interface LessonListProps {
   course: Course;
   title: string;
   ids: string[];
-}): ReactNode {
+  toRevisit?: boolean;
+}
+
+function LessonList({ course, title, ids, toRevisit }: LessonListProps): ReactNode {
   const lessons = ids.flatMap((id) => course.lessons.filter((lesson) => lesson.id === id));
   return (
     <Card className="gap-1 p-3">
@@ -31,7 +30,7 @@ function LessonList({
         {title}
       </Text>
       {lessons.map((lesson) => (
-        <LessonRow key={lesson.id} courseSlug={course.slug} lesson={lesson} />
+        <LessonRow key={lesson.id} courseSlug={course.slug} lesson={lesson} toRevisit={toRevisit} />
       ))}
     </Card>
   );
@@ -70,7 +69,12 @@ export function ExamStanding({ course, state }: { course: Course; state: ExamSta
             message={t('exam.failedMessage', { mark: format.percent(course.pass_mark) })}
           />
           <Cooldown endsAt={state.cooldown_ends_at} />
-          <LessonList course={course} ids={state.revisit_lesson_ids} title={t('exam.revisit')} />
+          <LessonList
+            toRevisit
+            course={course}
+            ids={state.revisit_lesson_ids}
+            title={t('exam.revisit')}
+          />
         </>
       );
     case 'passed':

@@ -24,7 +24,7 @@ export function QuestionMap({ questions, answers, current, onOpen }: QuestionMap
       {questions.map((question, index) => {
         const number = index + 1;
         const hasAnswer = isAnswered(question, answers);
-        const tone = TONES[hasAnswer ? 'brand' : 'neutral'];
+        const tone = hasAnswer ? TONES.brand : TONES.neutral;
         return (
           <View key={question.id} className="w-1/5 p-[2px]">
             <Touchable

@@ -24,18 +24,24 @@ export function SubmitDialog({
 }: SubmitDialogProps): ReactNode {
   const { t } = useTranslation();
   const submit = useSubmitExam(courseId, attemptId);
+  const isComplete = openQuestions === 0;
   return (
     <Dialog title={t('exam.confirmTitle')} onClose={onClose}>
-      {openQuestions > 0 && (
+      {!isComplete && (
         <Notice tone="warning" message={t('exam.openQuestions', { count: openQuestions })} />
       )}
       <Text className="text-ink-muted">{t('exam.confirmMessage')}</Text>
       <ServerButton
+        variant={isComplete ? 'primary' : 'secondary'}
         label={t('question.submit')}
         busy={submit.isPending}
         onPress={() => submit.mutate()}
       />
-      <Button variant="ghost" size="small" label={t('exam.keepWorking')} onPress={onClose} />
+      <Button
+        variant={isComplete ? 'secondary' : 'primary'}
+        label={t('exam.keepWorking')}
+        onPress={onClose}
+      />
     </Dialog>
   );
 }

@@ -16,10 +16,10 @@ export function LabActions({ session }: { session: LabSession }): ReactNode {
   const { runner, code, isPassed } = session;
   // Beside a third button or large text, a phone has no width left for icons.
   const withIcons = isWide || (!isPassed && !isTextLarge());
-  const width = isWide ? 'min-w-36' : 'min-h-[44px] min-w-[28%] grow px-[12px]';
+  const width = isWide ? 'min-w-36' : 'min-w-[28%] grow px-[12px]';
 
   return (
-    <PinnedBar className="flex-wrap gap-[8px] py-[8px] lg:gap-3 lg:py-3">
+    <PinnedBar className="gap-[8px] py-[8px] lg:gap-3 lg:py-3">
       {isWide && !isTextLarge() && <Shortcuts withCheck />}
       <RunButton
         runner={runner}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsWide } from '@/src/hooks/use-breakpoint';
+import { useBreakpoint } from '@/src/hooks/use-breakpoint';
 import { classes } from '@/src/lib/classes';
 import { TONES } from '@/src/theme/tones';
 
@@ -15,13 +15,13 @@ import type { StepPosition } from '../types';
 export function StepPills({ steps, current, onOpen }: StepPosition): ReactNode {
   const { t } = useTranslation();
   const describe = useStepLabel();
-  const isWide = useIsWide();
+  const isPhone = useBreakpoint() === 'phone';
   return (
     <View role="group" aria-label={t('lesson.outline')} className="flex-row gap-[6px]">
       {steps.map((step) => {
         const { label, icon } = describe(step);
-        const tone = TONES[step.isPassed || step === current ? 'brand' : 'neutral'];
-        const caption = isWide ? label : step.kind === 'lab' && step.lab.order;
+        const tone = step.isPassed || step === current ? TONES.brand : TONES.neutral;
+        const caption = isPhone ? step.kind === 'lab' && step.lab.order : label;
         return (
           <Touchable
             key={label}

@@ -9,6 +9,7 @@ import { ContentText } from '@/components/ui/ContentText';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoint } from '@/src/hooks/use-breakpoint';
 import { usePlans } from '@/src/queries/plans';
 import type { Tone } from '@/src/theme/tones';
 
@@ -36,6 +37,14 @@ export function Offer({
   const { t } = useTranslation();
   const plans = usePlans();
   const { state } = checkout;
+  // On a phone the course comes last, so that the plans and Subscribe need no scrolling.
+  const isPhone = useBreakpoint() === 'phone';
+  const syllabus = course && (
+    <View className="gap-3 md:flex-1">
+      <ContentText text={course.title} variant="card" heading={2} />
+      <Outcomes outcomes={course.outcomes} />
+    </View>
+  );
   return (
     <>
       {state && (
@@ -46,16 +55,13 @@ export function Offer({
         />
       )}
       <View className="gap-5 md:flex-row">
-        {course && (
-          <View className="gap-3 md:flex-1">
-            <ContentText text={course.title} variant="card" heading={2} />
-            <Outcomes outcomes={course.outcomes} />
-          </View>
-        )}
-        <View className="justify-center gap-2 rounded-panel bg-brand-tint p-4 md:flex-1">
+        {!isPhone && syllabus}
+        <View className="justify-center gap-1 rounded-panel bg-brand-tint px-4 py-3 md:flex-1 md:gap-3 md:p-5">
           {BENEFITS.map((benefit) => (
             <CheckedItem key={benefit} icon="check-circle">
-              <Text>{t(`paywall.benefit.${benefit}`)}</Text>
+              <Text variant={isPhone ? 'small' : 'body'} className="leading-6">
+                {t(`paywall.benefit.${benefit}`)}
+              </Text>
             </CheckedItem>
           ))}
         </View>
@@ -65,10 +71,11 @@ export function Offer({
       ) : (
         <QueryState query={plans} blocks={[84, 84]} />
       )}
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap justify-center gap-x-2">
         <RestoreButton />
         <ManageButton variant="ghost" size="small" />
       </View>
+      {isPhone && syllabus}
     </>
   );
 }

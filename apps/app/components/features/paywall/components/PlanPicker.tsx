@@ -30,7 +30,7 @@ export function PlanPicker({ plans, checkout }: Plans & { checkout: Checkout }):
           <Option
             key={plan}
             selected={plan === chosen}
-            className="md:flex-1"
+            className="py-2.5 md:flex-1 md:py-4"
             onPress={() => setChosen(plan)}
           >
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">

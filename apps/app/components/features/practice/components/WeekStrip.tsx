@@ -31,7 +31,7 @@ export function WeekStrip({ today, activeDays }: WeekStripProps): ReactNode {
   });
 
   return (
-    <View role="list" aria-label={t('streak.week')} className="flex-row justify-between gap-1">
+    <View role="list" aria-label={t('streak.week')} className="flex-row gap-[6px]">
       {days.map(({ day, name, letter, isActive }) => (
         <View
           key={day}
@@ -41,7 +41,7 @@ export function WeekStrip({ today, activeDays }: WeekStripProps): ReactNode {
             isActive ? t('streak.dayActive', { day: name }) : t('streak.dayIdle', { day: name })
           }
           className={classes(
-            'min-h-[48px] w-[36px] shrink items-center justify-center gap-0.5 rounded-option border-[1.5px]',
+            'min-h-[48px] flex-1 items-center justify-center gap-0.5 rounded-option border-[1.5px]',
             isActive ? 'bg-streak-tint' : 'bg-sunken',
             day === today ? 'border-streak' : 'border-transparent',
           )}

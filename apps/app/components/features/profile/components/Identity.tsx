@@ -8,6 +8,7 @@ import { Mountains } from '@/components/brand/Mountains';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoint } from '@/src/hooks/use-breakpoint';
 import { useFormat } from '@/src/i18n/use-format';
 import { useCertifiedCourseIds } from '@/src/queries/certificates';
 import { useHasPro } from '@/src/queries/entitlement';
@@ -16,6 +17,7 @@ import { useProgress } from '@/src/sync/progress';
 export function Identity({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isTablet = useBreakpoint() === 'tablet';
   const hasPro = useHasPro();
   const progress = useProgress();
   const name = profile.display_name ?? '';
@@ -32,7 +34,7 @@ export function Identity({ profile }: { profile: Profile }): ReactNode {
     <View className="gap-5">
       <View className="items-center gap-1">
         <View className="h-[220px] w-full overflow-hidden rounded-card border border-line">
-          <Mountains />
+          <Mountains banner={isTablet} />
         </View>
         <View className="-mt-[72px] rounded-full bg-page p-[6px]">
           <Avatar name={name} size={118} />
@@ -52,7 +54,7 @@ export function Identity({ profile }: { profile: Profile }): ReactNode {
       </View>
       <View className="flex-row flex-wrap gap-2">
         {totals.map(({ label, count }) => (
-          <View key={label} accessible className="grow basis-24 rounded-input bg-sunken px-1 py-3">
+          <View key={label} accessible className="grow basis-20 rounded-input bg-sunken px-1 py-3">
             <Text variant="title" className="text-center">
               {format.number(count)}
             </Text>
