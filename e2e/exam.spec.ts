@@ -75,7 +75,7 @@ test('another device, with its clock a year off, has the same questions, answers
   await other.clock.setFixedTime(Date.now() + 365 * DAY);
   await learner.open(other, EXAM_PATH);
   await expect(shown(other, '10/20 answered')).toBeVisible();
-  const [here, there] = [page, other].map((device) => device.getByLabel(/^Choose/));
+  const [here, there] = [page, other].map((device) => device.getByLabel(/^Select/));
   expect(await there.innerText()).toBe(await here.innerText());
   await expect(other.getByRole('timer')).toContainText(/1[789]:\d\d/);
 });

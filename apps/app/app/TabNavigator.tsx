@@ -8,7 +8,6 @@ import { ProfileScreen } from '@/components/features/profile/ProfileScreen';
 import { FloatingTabBar } from '@/components/layout/tabs/FloatingTabBar';
 import { Sidebar } from '@/components/layout/tabs/Sidebar';
 import { useIsWide } from '@/src/hooks/use-breakpoint';
-import { useDirection } from '@/src/i18n/use-locale';
 import type { TabRoutes } from '@/src/types/routes';
 
 import { tabLayout } from './screen-layout';
@@ -19,7 +18,6 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const startSide = useDirection() === 'rtl' ? 'right' : 'left';
   usePreloadStudyRoutes();
 
   return (
@@ -30,7 +28,8 @@ export function TabNavigator(): ReactNode {
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),
-        tabBarPosition: isWide ? startSide : 'bottom',
+        // The layout mirrors, so in Arabic "left" is on the right.
+        tabBarPosition: isWide ? 'left' : 'bottom',
       })}
     >
       <Tabs.Screen name="Catalogue" component={CatalogueScreen} />

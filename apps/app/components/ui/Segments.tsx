@@ -39,7 +39,7 @@ export function Segments<Value extends string>({
             feedback="tab"
             onPress={() => onChange(option.value)}
             className={classes(
-              'min-h-[44px] min-w-[44px] grow items-center justify-center rounded-option px-[8px]',
+              'min-h-[44px] min-w-[44px] grow items-center justify-center rounded-option px-[4px]',
               isActive && 'bg-action',
             )}
           >

@@ -54,7 +54,11 @@ export function Identity({ profile }: { profile: Profile }): ReactNode {
       </View>
       <View className="flex-row flex-wrap gap-2">
         {totals.map(({ label, count }) => (
-          <View key={label} accessible className="grow basis-20 rounded-input bg-sunken px-1 py-3">
+          <View
+            key={label}
+            accessible
+            className="min-w-[5.5rem] grow rounded-input bg-sunken px-1.5 py-3"
+          >
             <Text variant="title" className="text-center">
               {format.number(count)}
             </Text>
