@@ -99,6 +99,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['apps/app/{app,components,src}/**', 'packages/core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it, so it fails on phones.',
+        })),
+      ],
+    },
+  },
   forbidImports(
     ['packages/core/**'],
     ['lab', 'app', 'server', 'content', 'dev'],

@@ -4,6 +4,7 @@ import axios from 'axios';
 import { backendBilling } from '@/src/services/billing.service';
 import { GOOGLE_ENDPOINTS } from '@/src/services/google.service';
 import { sessionVault } from '@/src/storage/session-vault';
+import { loadPhoneStyles } from '@/test/phone-styles';
 
 import { Root } from './Root';
 
@@ -23,6 +24,8 @@ const pressLabel = async (label: string) =>
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, patiently), text);
 
+beforeEach(loadPhoneStyles);
+
 test('a learner signs in, walks through the main screens, and is still signed in after a restart', async () => {
   const email = `${Math.random().toString(36).slice(2)}@example.com`;
   render(<Root services={services} />);
@@ -34,7 +37,7 @@ test('a learner signs in, walks through the main screens, and is still signed in
   await type('Name', 'Mira Keller');
   await press('Continue');
   await press('Start learning');
-  await seen('Suggested for you');
+  await seen('SUGGESTED FOR YOU');
   expect(await sessionVault.read()).toContain(email);
 
   await press('Practice');
@@ -56,5 +59,5 @@ test('a learner signs in, walks through the main screens, and is still signed in
 
   screen.unmount();
   render(<Root services={services} />);
-  await seen('Continue where you left off');
+  await seen('CONTINUE WHERE YOU LEFT OFF');
 });

@@ -12,6 +12,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@expo/dom-webview', () => ({ WebView: 'DomWebView' }));
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();

@@ -1,3 +1,4 @@
+import { hide as hideSplash } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,11 @@ export function CrashBoundary({ onLeave, children }: CrashBoundaryProps): ReactN
   const { crashReporter } = useServices();
   return (
     <ErrorBoundary
-      onError={(error) => crashReporter?.report(new AnonymousError(error))}
+      onError={(error) => {
+        // A fault at start-up would otherwise stay behind the splash screen for good.
+        hideSplash();
+        crashReporter?.report(new AnonymousError(error));
+      }}
       fallbackRender={({ resetErrorBoundary }) => (
         <View role="main" className="flex-1 items-center justify-center bg-page">
           <EmptyState

@@ -14,12 +14,12 @@ import type { TableOutline } from './codemirror/completion';
 import type { EditorEvent } from './codemirror/setup';
 import { StripButton } from './StripButton';
 
+// For Expo's own web view. react-native-webview would leave the editor blank: it garbles first
+// props that hold a line break, and on Android hands them over after the page has read them.
 const WEB_VIEW = {
-  useExpoDOMWebView: false,
   scrollEnabled: false,
   nestedScrollEnabled: true,
   hideKeyboardAccessoryView: true,
-  keyboardDisplayRequiresUserAction: false,
 };
 
 interface CodePanelProps extends Pick<ViewProps, 'className' | 'style'> {
@@ -51,6 +51,7 @@ export function CodePanel({
   const { t } = useTranslation();
   const format = useFormat();
   const [seenEdit, setSeenEdit] = useState(0);
+  const [webViewsLost, setWebViewsLost] = useState(0);
   const languageName = t(`editor.language.${language}`);
   // Names only: on phones, every render sends the props to the web view.
   const outlines = useMemo(
@@ -70,6 +71,13 @@ export function CodePanel({
     }
     const handlers = { typed: onType, run: onRun, check: onCheck };
     handlers[event.kind](event.code);
+  }
+
+  // Android's web views share a process, and none can be used again once a heavy run has ended it.
+  function replaceWebView(): void {
+    // Expo fills only an empty ref, and this one would go on calling the dead view.
+    editorRef.current = null;
+    setWebViewsLost((count) => count + 1);
   }
 
   return (
@@ -102,8 +110,9 @@ export function CodePanel({
       </View>
       <View className="flex-1">
         <CodeEditor
+          key={webViewsLost}
           ref={editorRef}
-          dom={WEB_VIEW}
+          dom={{ ...WEB_VIEW, onRenderProcessGone: replaceWebView }}
           code={code}
           seenEdit={seenEdit}
           language={language}

@@ -1,11 +1,13 @@
 import { directionOf, type Locale } from '@datacairn/core/locale';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLocale } from '@/src/i18n/use-locale';
 import { classes } from '@/src/lib/classes';
 import type { Typeface } from '@/src/theme/font-files';
 import { fonts } from '@/src/theme/fonts';
+
+import { LayoutDirection } from './Directed';
 
 interface TextStyle {
   size: string;
@@ -32,10 +34,8 @@ const VARIANTS = {
   code: { size: 'text-[0.8125rem] leading-[1.375rem]', typeface: 'mono' },
 } satisfies Record<string, TextStyle>;
 
-// Joined glyphs would hide from a learner which keys make >= or !=. iOS lacks this variant.
-const UNJOINED_GLYPHS = Platform.select<NativeTextProps['style']>({
-  android: { fontVariant: ['no-contextual'] },
-});
+const IS_PHONE = Platform.OS !== 'web';
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export type TextVariant = keyof typeof VARIANTS;
 
@@ -55,6 +55,7 @@ export function Text({
   heading,
   className,
   style,
+  children,
   ...rest
 }: TextProps): ReactNode {
   const locale = useLocale();
@@ -62,7 +63,11 @@ export function Text({
   const written = language ?? (variant === 'code' ? 'en' : locale);
   const direction = directionOf(written);
   // Phones have no "start": there, "left" means the side on which the layout begins.
-  const nativeStart = direction === directionOf(locale) ? 'text-left' : 'text-right';
+  const nativeStart = direction === use(LayoutDirection) ? 'text-left' : 'text-right';
+  // Phones capitalise without the language, which spoils the Turkish i and keeps Greek accents.
+  const isCapitalised = IS_PHONE && variant === 'eyebrow' && typeof children === 'string';
+  // Android ignores `writingDirection`, and would order Arabic that opens with "SQL" from the left.
+  const isMarked = Platform.OS === 'android' && (rest.dir ?? direction) === 'rtl';
 
   return (
     <NativeText
@@ -74,11 +79,10 @@ export function Text({
         'text-ink',
         preset.size,
         direction === 'ltr' && preset.tracking,
-        Platform.OS !== 'web' && variant !== 'code' && nativeStart,
+        IS_PHONE && nativeStart,
         className,
       )}
       style={[
-        UNJOINED_GLYPHS,
         {
           fontFamily: fonts.family(typeface ?? preset.typeface, written),
           writingDirection: direction,
@@ -86,6 +90,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {isMarked && RIGHT_TO_LEFT_MARK}
+      {isCapitalised ? children.toLocaleUpperCase(written) : children}
+    </NativeText>
   );
 }

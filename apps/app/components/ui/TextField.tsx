@@ -1,7 +1,7 @@
 import { useId, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { useLocale } from '@/src/i18n/use-locale';
+import { useDirection, useLocale } from '@/src/i18n/use-locale';
 import { classes } from '@/src/lib/classes';
 import { useColours } from '@/src/theme/colours';
 import { fonts } from '@/src/theme/fonts';
@@ -19,6 +19,8 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({ label, hint, error, className, ...rest }: TextFieldProps): ReactNode {
   const colours = useColours();
   const locale = useLocale();
+  // Left to itself, iOS aligns a field by the phone's language and not the app's.
+  const startSide = useDirection() === 'rtl' ? 'right' : 'left';
   const noteId = useId();
   return (
     <View className={classes('gap-2', className)}>
@@ -29,6 +31,7 @@ export function TextField({ label, hint, error, className, ...rest }: TextFieldP
         aria-label={label}
         aria-invalid={error !== undefined}
         aria-describedby={noteId}
+        textAlign={startSide}
         placeholderTextColor={colours['ink-muted']}
         className={classes(
           'min-h-[3.75rem] rounded-input border-[1.5px] bg-sunken px-5 text-[1rem] text-ink web:placeholder:text-ink-muted web:placeholder-shown:text-ink web:!-outline-offset-2',

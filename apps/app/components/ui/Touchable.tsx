@@ -46,6 +46,8 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      // Phones have no `aria-current`.
+      aria-selected={Platform.OS !== 'web' && rest['aria-current'] ? true : undefined}
       onPress={press}
       className={classes(
         'active:opacity-80 web:transition web:duration-150',
