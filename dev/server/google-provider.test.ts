@@ -19,6 +19,9 @@ async function token(claims: Record<string, unknown> = {}): Promise<[string, str
 
 const signIn = async (claims?: Record<string, unknown>) => present(...(await token(claims)));
 
+const isSignedIn = async (session: Session) =>
+  (await new Client(server.app, session.token).get('/me')).status === 200;
+
 describe('a token is refused', () => {
   const refusal = { status: 401, code: 'invalid_google_token' };
 
@@ -101,6 +104,36 @@ describe('the account', () => {
       status: 409,
       body: { code: 'email_code_required', email },
     });
+  });
+
+  test.each([
+    ['an e-mail code', (email: string) => testLogin.signIn(email)],
+    ['Workspace', async (email: string) => (await signIn({ email, sub: email, hd: 'firm' })).body],
+  ])('is taken from an earlier owner of its address once %s proves it', async (_how, prove) => {
+    const earlier = (await signIn()).body;
+    const { email } = earlier.profile;
+    const owner = await prove(email);
+    expect(owner.profile).toEqual(earlier.profile);
+    expect(await isSignedIn(earlier)).toBe(false);
+    expect((await signIn({ email })).code).toBe('email_code_required');
+    await prove(email);
+    expect(await isSignedIn(owner)).toBe(true);
+  });
+
+  test.each([
+    { email: 'datacairn.test.both@gmail.com' },
+    { email: 'both@firm.test', hd: 'firm.test' },
+  ])('of $email keeps its link and devices after an e-mail code', async (claims) => {
+    const first = (await signIn(claims)).body;
+    await testLogin.signIn(claims.email);
+    expect(await isSignedIn(first)).toBe(true);
+    expect((await signIn(claims)).body.profile).toEqual(first.profile);
+  });
+
+  test('is one, when three devices create it at once', async () => {
+    const claims = { email: 'three@example.test' };
+    const replies = await Promise.all([signIn(claims), signIn(claims), signIn(claims)]);
+    expect(new Set(replies.map(({ body }) => body.profile.id)).size).toBe(1);
   });
 
   test('starts afresh after it was deleted', async () => {

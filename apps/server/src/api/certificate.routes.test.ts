@@ -2,6 +2,7 @@ import type { CertificateList } from '@datacairn/core/api';
 import { linkedInUrl, profileEntry } from '@datacairn/core/certificate';
 import { range } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { runSql } from '../test/database';
 import { openTestServer, serverForTests } from '../test/test-server';
 
 const server = await serverForTests();
@@ -48,6 +49,15 @@ test('the PDF downloads under a sensible name', async () => {
     new RegExp(`^attachment; filename="?Datacairn-The-free-course-${certificate.code}.pdf`),
   );
   expect(bytes.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('a certificate that the operator revoked is neither listed nor drawn, and the pass stays final', async () => {
+  const cheat = await server.signIn();
+  const { id, code, course_id } = await cheat.earnCertificate('Cheat');
+  await runSql(server.databaseUrl, `UPDATE certificates SET revoked = true WHERE code = '${code}'`);
+  expect((await cheat.get('/certificates')).body).toEqual({ certificates: [] });
+  expect((await cheat.get(`/certificates/${id}/pdf`)).code).toBe('not_found');
+  expect((await cheat.get(`/exams/${course_id}`)).body).toMatchObject({ status: 'passed' });
 });
 
 describe('verifying', () => {

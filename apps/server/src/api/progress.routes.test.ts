@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { PullReply, PushReply } from '@datacairn/core/sync';
 import { chunk, range } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { inTransaction } from '../db/database';
 import { saveChanges } from '../repositories/progress-write.repository';
 import { withLearnerLock } from '../services/learner-lock';
+import { STORAGE_LIMITS } from '../services/storage-limits';
 import type { Client } from '../test/client';
 import { runSql } from '../test/database';
 import type { TestLearner } from '../test/learner';
@@ -28,6 +29,15 @@ const review = () =>
     card_id: lab1,
     outcome: 'right',
   }) as const;
+const newSnippet = () => ({
+  id: randomUUID(),
+  name: 'Mine',
+  language: 'sql',
+  dataset_id: lab1,
+  code: 'new',
+  deleted: false,
+  updated_at: clock.in(),
+});
 
 describe('PUT /progress', () => {
   test('never goes backwards, and derives the status itself', async () => {
@@ -152,15 +162,7 @@ describe('PUT /progress', () => {
 
   test("keeps a snippet's last write, apart from another learner's with the same id", async () => {
     const [learner, other] = [await server.signIn(), await server.signIn()];
-    const snippet = {
-      id: randomUUID(),
-      name: 'Mine',
-      language: 'sql',
-      dataset_id: lab1,
-      code: 'new',
-      deleted: false,
-      updated_at: clock.in(),
-    };
+    const snippet = newSnippet();
     await learner.put('/progress', { items: [], snippets: [snippet] });
     await learner.put('/progress', {
       items: [],
@@ -169,6 +171,29 @@ describe('PUT /progress', () => {
     await other.put('/progress', { items: [], snippets: [{ ...snippet, code: 'theirs' }] });
     expect((await pull(learner)).snippets).toMatchObject([snippet]);
   });
+
+  test.each([
+    ['snippets', newSnippet],
+    ['activity', review],
+  ] as const)(
+    'takes no new %s past the limit, even in a race, but all the rest',
+    async (list, entry) => {
+      const limit = vi.spyOn(STORAGE_LIMITS, list, 'get').mockReturnValue(3);
+      onTestFinished(() => limit.mockRestore());
+      const learner = await server.signIn();
+      const send = async (...entries: object[]) =>
+        (await learner.put<PushReply>('/progress', { items: [item({})], [list]: entries })).body;
+      const first = entry();
+      await send(first, first);
+      await Promise.all(range(5).map(() => send(entry())));
+      expect((await pull(learner))[list]).toHaveLength(3);
+      expect(await send(entry(), first)).toMatchObject({
+        items: [{ lesson_id: idOf('free/1') }],
+        [list]: [{ id: first.id }],
+        rejected: [{ list, index: 0, code: 'storage_full' }],
+      });
+    },
+  );
 });
 
 describe('GET /progress', () => {

@@ -13,6 +13,7 @@ import {
 } from '../db/schema';
 
 export type ProfileRow = typeof profiles.$inferSelect;
+export type NewProfile = Pick<ProfileRow, 'locale' | 'created_at'> & { email: string };
 
 function isLive(id: string): SQL | undefined {
   return and(eq(profiles.id, id), isNull(profiles.deleted_at));
@@ -22,24 +23,29 @@ export function findProfile(db: Executor, id: string): Promise<ProfileRow | unde
   return db.query.profiles.findFirst({ where: isLive(id) });
 }
 
-export function findProfileBy(
-  db: Executor,
-  key: 'email' | 'auth_subject',
-  value: string,
-): Promise<ProfileRow | undefined> {
-  return db.query.profiles.findFirst({ where: eq(profiles[key], value) });
-}
-
-/** Holds off every other write for this learner until the transaction ends. */
-export async function lockProfile(tx: Executor, id: string): Promise<ProfileRow | undefined> {
-  const [profile] = await tx.select().from(profiles).where(isLive(id)).for('no key update');
+async function lockProfileWhere(tx: Executor, where?: SQL): Promise<ProfileRow | undefined> {
+  const [profile] = await tx.select().from(profiles).where(where).for('no key update');
   return profile;
 }
 
-export function findOrCreateProfile(
+/** Holds off every other write for this learner until the transaction ends. */
+export function lockProfile(tx: Executor, id: string): Promise<ProfileRow | undefined> {
+  return lockProfileWhere(tx, isLive(id));
+}
+
+export function lockLinkedProfile(tx: Executor, subject: string): Promise<ProfileRow | undefined> {
+  return lockProfileWhere(tx, eq(profiles.auth_subject, subject));
+}
+
+/** Does nothing when the address or the Google id has a profile. */
+export async function insertProfileIfNew(
   db: Executor,
-  profile: Pick<ProfileRow, 'locale' | 'created_at'> & { email: string },
-): Promise<ProfileRow> {
+  profile: typeof profiles.$inferInsert,
+): Promise<void> {
+  await db.insert(profiles).values(profile).onConflictDoNothing();
+}
+
+export function findOrCreateProfile(db: Executor, profile: NewProfile): Promise<ProfileRow> {
   return db
     .insert(profiles)
     .values(profile)

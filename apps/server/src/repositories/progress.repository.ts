@@ -98,6 +98,15 @@ export async function findSnippets(
   return (await db.query.snippets.findMany({ where })).map(({ value }) => value);
 }
 
+export function countStored(
+  db: Executor,
+  userId: string,
+  list: 'activity' | 'snippets',
+): Promise<number> {
+  const table = { activity: activityLog, snippets }[list];
+  return db.$count(table, eq(table.user_id, userId));
+}
+
 export async function listChanges(
   db: Executor,
   userId: string,

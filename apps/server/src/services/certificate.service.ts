@@ -22,11 +22,14 @@ export class CertificateService {
 
   async list(userId: string): Promise<Certificate[]> {
     await closeOverdueAttempts(this.db, userId, this.clock());
-    return (await listCertificates(this.db, userId)).map((row) => this.toCertificate(row));
+    const rows = await listCertificates(this.db, userId);
+    return rows.filter(({ revoked }) => !revoked).map((row) => this.toCertificate(row));
   }
 
+  /** Revoked or not, since a pass is final. */
   async forCourse(userId: string, courseId: string): Promise<Certificate> {
-    return found((await this.list(userId)).find(({ course_id }) => course_id === courseId));
+    const rows = await listCertificates(this.db, userId);
+    return this.toCertificate(found(rows.find(({ course_id }) => course_id === courseId)));
   }
 
   /** In the learner's own language unless another is asked for. */

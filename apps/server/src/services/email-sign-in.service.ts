@@ -6,9 +6,9 @@ import { ApiError } from '../api-error';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import type { Mailer } from '../gateways/smtp-mailer';
-import { findOrCreateProfile } from '../repositories/profiles.repository';
 import { redeemCode, replaceCode } from '../repositories/sign-in.repository';
 import { signInMail } from '../templates/sign-in-mail';
+import { accountOfProvenAddress } from './proven-address';
 import type { RateLimitService } from './rate-limit.service';
 import { randomCode, type KeyedHash } from './secrets';
 import type { SessionService } from './session.service';
@@ -56,8 +56,8 @@ export class EmailSignInService {
     const now = this.clock();
     const locale = await redeemCode(this.db, this.hashes(typed), now);
     if (!locale) throw new ApiError('invalid_code');
-    return this.sessions.open(
-      await findOrCreateProfile(this.db, { email: typed.email, locale, created_at: now }),
+    return this.sessions.open((tx) =>
+      accountOfProvenAddress(tx, { email: typed.email, locale, created_at: now }),
     );
   }
 

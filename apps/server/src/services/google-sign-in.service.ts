@@ -4,15 +4,16 @@ import type { Locale } from '@datacairn/core/locale';
 import { addHours } from 'date-fns';
 import { ApiError } from '../api-error';
 import type { Clock } from '../clock';
-import { inTransaction, type Database, type Executor } from '../db/database';
+import type { Database, Executor } from '../db/database';
 import type { GoogleIdentity, GoogleVerifier } from '../gateways/google-verifier';
 import {
-  findOrCreateProfile,
-  findProfileBy,
+  insertProfileIfNew,
+  lockLinkedProfile,
   updateProfile,
   type ProfileRow,
 } from '../repositories/profiles.repository';
 import { claimNonce } from '../repositories/sign-in.repository';
+import { accountOfProvenAddress } from './proven-address';
 import type { SessionService } from './session.service';
 
 export class GoogleSignInService {
@@ -33,9 +34,7 @@ export class GoogleSignInService {
     const used = { nonce_hash: hash('sha256', nonce), expires_at: addHours(identity.expiresAt, 1) };
     if (!(await claimNonce(this.db, used))) throw new ApiError('invalid_google_token');
 
-    return this.sessions.open(
-      await inTransaction(this.db, (tx) => this.accountOf(tx, identity, locale)),
-    );
+    return this.sessions.open((tx) => this.accountOf(tx, identity, locale));
   }
 
   private async accountOf(
@@ -43,12 +42,14 @@ export class GoogleSignInService {
     { subject, email, googleOwnsEmail }: GoogleIdentity,
     locale: Locale,
   ): Promise<ProfileRow> {
-    const linked = await findProfileBy(tx, 'auth_subject', subject);
-    if (linked) return linked;
-    if (!googleOwnsEmail && (await findProfileBy(tx, 'email', email))) {
-      throw new ApiError('email_code_required', { email });
+    const fresh = { email, locale, created_at: this.clock() };
+    if (!googleOwnsEmail) {
+      await insertProfileIfNew(tx, { ...fresh, auth_subject: subject, email_proven: false });
     }
-    const { id } = await findOrCreateProfile(tx, { email, locale, created_at: this.clock() });
+    const linked = await lockLinkedProfile(tx, subject);
+    if (linked) return linked;
+    if (!googleOwnsEmail) throw new ApiError('email_code_required', { email });
+    const { id } = await accountOfProvenAddress(tx, fresh);
     return updateProfile(tx, id, { auth_subject: subject });
   }
 }

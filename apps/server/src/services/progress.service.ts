@@ -18,6 +18,7 @@ import {
 import { withLearnerLock } from './learner-lock';
 import { mergePush } from './merge-push';
 import type { Learner } from './session.service';
+import { withinStorageLimits } from './storage-limits';
 
 export class ProgressService {
   constructor(
@@ -69,8 +70,9 @@ export class ProgressService {
       activity: await findActivity(db, id, activityIds),
       snippets: await findSnippets(db, id, snippetIds),
     };
+    const admitted = await withinStorageLimits(db, { id, revision }, push, stored);
     const now = this.clock();
-    const { accepted, toSave, rejected } = mergePush(push, stored, now.getTime());
+    const { accepted, toSave, rejected } = mergePush(admitted, stored, now.getTime());
     const isSaved = await saveChanges(db, { userId: id, revision, changes: toSave });
     return isSaved ? { ...accepted, rejected, server_now: now.toISOString() } : null;
   }

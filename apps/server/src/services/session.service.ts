@@ -3,7 +3,7 @@ import type { Session } from '@datacairn/core/api';
 import { millisecondsInDay } from 'date-fns/constants';
 import { ApiError } from '../api-error';
 import type { Clock } from '../clock';
-import type { Database } from '../db/database';
+import { inTransaction, type Database, type Executor } from '../db/database';
 import type { ProfileRow } from '../repositories/profiles.repository';
 import {
   deleteSession,
@@ -34,14 +34,18 @@ export class SessionService {
     private readonly clock: Clock,
   ) {}
 
-  async open(profile: ProfileRow): Promise<Session> {
-    const token = randomBytes(32).toString('base64url');
-    await insertSession(this.db, {
-      token_hash: hashToken(token),
-      user_id: profile.id,
-      expires_at: this.newExpiry(),
+  /** In one transaction with `lockAccount`, so no session outlives the link that it came through. */
+  open(lockAccount: (tx: Executor) => Promise<ProfileRow>): Promise<Session> {
+    return inTransaction(this.db, async (tx) => {
+      const profile = await lockAccount(tx);
+      const token = randomBytes(32).toString('base64url');
+      await insertSession(tx, {
+        token_hash: hashToken(token),
+        user_id: profile.id,
+        expires_at: this.newExpiry(),
+      });
+      return { token, profile: toProfile(profile) };
     });
-    return { token, profile: toProfile(profile) };
   }
 
   async authenticate(token: string): Promise<Learner> {

@@ -10,6 +10,7 @@ CREATE TYPE "public"."lesson_status" AS ENUM('not_started', 'in_progress', 'done
 CREATE TABLE "profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
+	"email_proven" boolean DEFAULT true NOT NULL,
 	"auth_subject" text,
 	"display_name" text,
 	"locale" "locale" NOT NULL,

@@ -3,6 +3,7 @@ import { LOCALES } from '@datacairn/core/locale';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -22,6 +23,8 @@ export const profiles = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     email: text().unique(),
+    /** False while only Google, which does not own the address, has vouched for it. */
+    email_proven: boolean().notNull().default(true),
     /** Google's id for the person. */
     auth_subject: text().unique(),
     display_name: text(),
