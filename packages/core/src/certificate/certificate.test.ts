@@ -30,6 +30,16 @@ test.each([
   expect(readCertificateCode(typed)).toBe(certificate.code);
 });
 
+test.each([
+  ['Greek', 'ΑΒΕΖΗΙΚΜΝΟ', 'ABEZH1KMN0'],
+  ['small Greek', 'ρτυχ234567', 'PTYX234567'],
+  ['Cyrillic', 'АВЕЈКМНОРС', 'ABEJKMH0PC'],
+  ['small Cyrillic', 'тухіѕ23456', 'TYX1S23456'],
+])('a code typed in %s letters is read by the look of their capitals', (_script, typed, code) => {
+  expect(typed).not.toMatch(/[a-z]/i);
+  expect(readCertificateCode(typed)).toBe(code);
+});
+
 test.each(['', '01ABCDEF2', '01ABCDEF234', '01ABCDEF2U'])('%j is no code', (typed) => {
   expect(readCertificateCode(typed)).toBeNull();
 });
