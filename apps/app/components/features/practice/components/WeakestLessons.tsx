@@ -22,12 +22,8 @@ function LessonRow({ place, known, cards }: WeakLesson & { place: Place }): Reac
       <View className="flex-1 gap-1">
         <ContentText text={place.lesson.title} typeface="bold" />
         <ContentText text={place.course.title} variant="small" className="text-ink-muted" />
+        <Badge tone="warning" label={t('practice.known', { known, total: cards })} />
       </View>
-      <Badge
-        tone="warning"
-        label={t('practice.known', { known, total: cards })}
-        className="max-w-[45%] self-center"
-      />
       <Icon name="chevron-right" size={20} colour="ink-muted" />
     </Touchable>
   );
