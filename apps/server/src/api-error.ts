@@ -47,3 +47,8 @@ export class ApiError extends Error {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+export function found<Thing>(thing: Thing | undefined): Thing {
+  if (thing === undefined) throw new ApiError('not_found');
+  return thing;
+}

@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import {
@@ -34,7 +35,8 @@ export async function createApp(
     bodyLimit: MAX_REQUEST_BYTES,
     requestTimeout: 60_000,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
-    routerOptions: { ignoreTrailingSlash: true },
+    // An overlong id or code is still for its own route to refuse.
+    routerOptions: { ignoreTrailingSlash: true, maxParamLength: maxHeaderSize },
     frameworkErrors: sendError,
     // While stopping, a request on an open connection is served and the connection then closed.
     return503OnClosing: false,

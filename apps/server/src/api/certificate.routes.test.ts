@@ -122,6 +122,10 @@ describe('the verification page', () => {
     );
   });
 
+  test('answers for a code of any length', async () => {
+    expect((await page(`/verify/${'A'.repeat(500)}`)).body).toContain('Not found / revoked');
+  });
+
   test("follows the browser's language, unless the link names one", async () => {
     const german = { 'accept-language': 'xx, en;q=0.5, de-CH;q=0.9' };
     expect((await page(`/verify/${certificate.code}`, german)).body).toMatch(

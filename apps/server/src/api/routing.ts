@@ -20,7 +20,7 @@ export type Api = FastifyInstance<
 
 type Refusals = Record<'4xx' | '5xx', typeof apiErrorSchema>;
 
-export const refusals: Refusals = { '4xx': apiErrorSchema, '5xx': apiErrorSchema };
+const refusals: Refusals = { '4xx': apiErrorSchema, '5xx': apiErrorSchema };
 
 export const noContent = { 204: z.undefined(), ...refusals };
 

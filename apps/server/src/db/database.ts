@@ -9,6 +9,8 @@ import * as schema from './schema';
 export type Executor = PgDatabase<NodePgQueryResultHKT, typeof schema>;
 export type Database = Executor & { $client: Pool };
 
+export const SQL_STATE = { noSuchDatabase: '3D000', notPermitted: '42501', readOnly: '25006' };
+
 /** SQLSTATE classes: connection lost, out of resources, shut down by the operator. */
 const OUTAGE_STATE = /^(08|53|57)/;
 

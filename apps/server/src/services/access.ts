@@ -3,11 +3,6 @@ import { ApiError } from '../api-error';
 import type { Executor } from '../db/database';
 import { entitlementOf } from '../repositories/entitlements.repository';
 
-export function found<Thing>(thing: Thing | undefined): Thing {
-  if (thing === undefined) throw new ApiError('not_found');
-  return thing;
-}
-
 export async function requireAccess(
   db: Executor,
   userId: string,

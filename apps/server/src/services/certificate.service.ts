@@ -1,6 +1,7 @@
 import type { Certificate, Verification } from '@datacairn/core/api';
 import { certificateFileName, readCertificateCode } from '@datacairn/core/certificate';
 import type { Locale } from '@datacairn/core/locale';
+import { found } from '../api-error';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../repositories/certificates.repository';
 import { findProfile } from '../repositories/profiles.repository';
 import { certificatePdf } from '../templates/certificate-pdf';
-import { found } from './access';
 import { closeOverdueAttempts } from './exam-scoring';
 
 export class CertificateService {

@@ -1,5 +1,6 @@
 import { canOpen } from '@datacairn/core/access';
 import type { Catalogue, Course, Dataset, ParquetFile } from '@datacairn/core/api';
+import { found } from '../api-error';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import { findCourse, listCourses } from '../repositories/courses.repository';
@@ -10,7 +11,7 @@ import {
   type DatasetRow,
 } from '../repositories/datasets.repository';
 import { entitlementOf } from '../repositories/entitlements.repository';
-import { found, requireAccess } from './access';
+import { requireAccess } from './access';
 
 interface DatasetKey {
   id: string;

@@ -1,12 +1,12 @@
 import { EXAM_COOLDOWN_HOURS } from '@datacairn/core/exam';
 import { lessonStatus } from '@datacairn/core/progress';
 import { addHours } from 'date-fns';
-import { ApiError } from '../api-error';
+import { ApiError, found } from '../api-error';
 import type { Executor } from '../db/database';
 import { findCourseOutline, type CourseOutline } from '../repositories/courses.repository';
 import { findLatestAttempt, type AttemptRow } from '../repositories/exams.repository';
 import { findLessonRecords } from '../repositories/progress.repository';
-import { found, requireAccess } from './access';
+import { requireAccess } from './access';
 
 export type Standing =
   | { status: 'locked'; lessonsLeft: number }

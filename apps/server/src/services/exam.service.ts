@@ -2,7 +2,7 @@ import type { ExamAnswers, ExamAttempt, ExamResult, ExamState } from '@datacairn
 import { drawExam, EXAM_MINUTES } from '@datacairn/core/exam';
 import { addMinutes } from 'date-fns';
 import { mapValues, shuffle, uniq } from 'es-toolkit';
-import { ApiError } from '../api-error';
+import { ApiError, found } from '../api-error';
 import type { Clock } from '../clock';
 import type { Database, Executor } from '../db/database';
 import { listExamPool, type CourseOutline } from '../repositories/courses.repository';
@@ -12,7 +12,6 @@ import {
   updateAttempt,
   type AttemptRow,
 } from '../repositories/exams.repository';
-import { found } from './access';
 import type { CertificateService } from './certificate.service';
 import { closeAttempt, closeOverdueAttempts } from './exam-scoring';
 import { cooldownEnd, findStanding, noExam } from './exam-standing';

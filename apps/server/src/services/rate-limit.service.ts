@@ -7,7 +7,7 @@ import { countHit, uncountHit } from '../repositories/rate-limits.repository';
 import type { KeyedHash } from './secrets';
 
 /** The limits for an IP address leave room for a class of 100 behind it, each with bad luck. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesToAddress: { hits: 5, minutes: 60, refusal: 'too_many_codes' },
   codesFromIp: { hits: 1000, minutes: 60, refusal: 'too_many_requests' },
   signInsFromIp: { hits: 3000, minutes: 60, refusal: 'too_many_requests' },

@@ -24,7 +24,7 @@ export interface Learner {
 }
 
 /** A token is too long to guess, so it needs no key, and sessions outlive a new APP_SECRET. */
-export function hashToken(token: string): string {
+function hashToken(token: string): string {
   return hash('sha256', token);
 }
 

@@ -2,13 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { DatabaseError, escapeIdentifier, type QueryResultRow } from 'pg';
-import { checkOut, DatabaseUnreachableError, openDatabase } from '../db/database';
+import { checkOut, DatabaseUnreachableError, openDatabase, SQL_STATE } from '../db/database';
 import { readDatabaseUrl } from '../settings';
 import { SetupError } from '../setup-error';
 
 const LINUX_SOCKETS = '/var/run/postgresql';
-const NO_SUCH_DATABASE = '3D000';
-const NOT_PERMITTED = '42501';
 
 export interface ScratchDatabase {
   url: string;
@@ -52,7 +50,7 @@ export async function runSql<Row extends QueryResultRow>(
 async function createDatabase(url: string, template = 'template0'): Promise<void> {
   const statement = `create database ${quotedName(url)} template ${template} encoding 'UTF8'`;
   await runSql(siblingUrl(url, 'postgres'), statement).catch((error: unknown) => {
-    if (!(error instanceof DatabaseError && error.code === NOT_PERMITTED)) throw error;
+    if (!(error instanceof DatabaseError && error.code === SQL_STATE.notPermitted)) throw error;
     throw new SetupError(
       'This PostgreSQL user may not create databases: run ALTER ROLE … CREATEDB, or name another in DATABASE_URL.',
     );
@@ -62,7 +60,7 @@ async function createDatabase(url: string, template = 'template0'): Promise<void
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   await runSql(url, 'select').catch((error: unknown) => {
     const cause = error instanceof DatabaseUnreachableError ? error.cause : undefined;
-    if (!(cause instanceof DatabaseError && cause.code === NO_SUCH_DATABASE)) throw error;
+    if (!(cause instanceof DatabaseError && cause.code === SQL_STATE.noSuchDatabase)) throw error;
     return createDatabase(url);
   });
 }

@@ -25,6 +25,9 @@ test.each([
   'ol abc–def 23',
   '٠١ABCDEF٢٣',
   'oıabcdef23',
+  '“01ABCDEF23”,',
+  `(${certificate.url}).`,
+  `<${certificate.url}>`,
   `${certificate.url}/?lang=de`,
 ])('%j is read as its code', (typed) => {
   expect(readCertificateCode(typed)).toBe(certificate.code);

@@ -34,6 +34,7 @@ function meantBy(capital: string): string {
 /** The code that someone meant by what they typed or pasted, be it the whole link; else null. */
 export function readCertificateCode(typed: string): string | null {
   const code = normaliseCode(/\/verify\/([^/?#]+)/i.exec(typed)?.[1] ?? typed)
+    .replace(/[\p{P}<>]/gu, '')
     .toUpperCase()
     .replace(/\p{L}/gu, meantBy);
   return CODE.test(code) ? code : null;
