@@ -53,3 +53,11 @@ test('a link that was altered does not open', async () => {
   expect((await fetch(checkout)).status).toBe(200);
   expect((await fetch(checkout.replace('yearly', 'monthly'))).status).toBe(403);
 });
+
+test('a link opens for an hour', async () => {
+  const checkout = await (await customer()).link('checkout');
+  clock.advance({ minutes: 59 });
+  expect((await fetch(checkout)).status).toBe(200);
+  clock.advance({ minutes: 2 });
+  expect((await fetch(checkout)).status).toBe(403);
+});

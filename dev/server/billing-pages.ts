@@ -23,11 +23,11 @@ export function billingPages(dev: Api, vendor: TestVendor): void {
     request: Pick<FastifyRequest, 'url'>,
     reply: FastifyReply,
   ): Promise<void> {
-    if (vendor.isSigned(new URL(request.url, 'http://vendor.test'))) return;
+    if (vendor.accepts(new URL(request.url, 'http://vendor.test'))) return;
     await sendPage(
       reply.status(403),
       'Link refused',
-      markup`<p>Its signature is wrong. Start again from the app.</p>`,
+      markup`<p>It has expired, or its signature is wrong. Start again from the app.</p>`,
     );
   }
 

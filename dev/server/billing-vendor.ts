@@ -6,7 +6,7 @@ import {
   type PaidPlan,
 } from '@datacairn/core/api';
 import type { Clock } from '@datacairn/server';
-import { addMonths } from 'date-fns';
+import { addMonths, fromUnixTime, getUnixTime, isAfter, subHours } from 'date-fns';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 
@@ -87,11 +87,12 @@ export class TestVendor {
     }
   }
 
-  /** Whether our server made this link to a hosted page. */
-  isSigned(link: URL): boolean {
+  /** Whether our server made this link to a hosted page, within the last hour. */
+  accepts(link: URL): boolean {
     const query = new URLSearchParams(link.search);
     query.delete('signature');
-    const signedAt = new Date(1000 * Number(query.get('timestamp')));
+    const signedAt = fromUnixTime(Number(query.get('timestamp')));
+    if (!isAfter(signedAt, subHours(this.options.clock(), 1))) return false;
     const signature = new Webhook(this.secret).sign(
       query.get('user_id') ?? '',
       signedAt,
@@ -108,7 +109,7 @@ export class TestVendor {
       headers: {
         'content-type': 'application/json',
         'webhook-id': id,
-        'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+        'webhook-timestamp': String(getUnixTime(sentAt)),
         'webhook-signature': new Webhook(this.secret).sign(id, sentAt, body),
       },
       body,
