@@ -50,6 +50,9 @@ await runCommand(USAGE, async () => {
     details.filter(({ file }) => (lesson ? basename(dirname(file)) === lesson : values.show)),
   );
   const isSound = printReport(content.report);
+  if (lesson && isSound && !content.courses[0]?.lessons.some(({ slug }) => slug === lesson)) {
+    throw new UsageError(`The course.yaml of ${course} lists no lesson "${lesson}".`);
+  }
   console.log(summary(content));
   return isSound;
 });

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { execa } from 'execa';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { compileCatalogue, compileCourse, type CompiledContent } from './compile';
 import { labKey, learnerText, letterOf, questionSets } from './review/learner-text';
@@ -39,6 +40,7 @@ describe('a sound course', () => {
     for (const file of [...files.filter((name) => name.includes('.')), '../metrics.md']) {
       content.write(file, `\uFEFF${content.read(file).normalize('NFD').replaceAll('\n', ' \r\n')}`);
     }
+    content.edit('ask-a-table/quiz.md', '\n> ', '\n>\u00A0');
     const built = await compileCourse(FREE_COURSE, content.root);
     expect(built.report.list('fault')).toEqual([]);
     expect(built.courses).toEqual(sound.courses);
@@ -53,6 +55,30 @@ describe('a sound course', () => {
     expect(report.list('fault')).toContainEqual(
       expect.objectContaining({ line, message: 'Save this file as UTF-8.' }),
     );
+  });
+
+  it.each([
+    ['ask-a-table/lesson.md', '---', 'Draft\n\n---', 'Start with "title:" and "dataset:"'],
+    ['course.yaml', 'level:', '# level:', 'level: This is missing.'],
+  ])('says what the head of %s lacks', async (file, old, replacement, fault) => {
+    const content = scratchContent();
+    content.edit(file, old, replacement);
+    const { report } = await compileCourse(FREE_COURSE, content.root);
+    expect(report.list('fault')).toContainEqual(
+      expect.objectContaining({
+        file: content.pathOf(file),
+        message: expect.stringContaining(fault),
+      }),
+    );
+  });
+
+  it('does not pass a lesson that it does not list', async () => {
+    const { exitCode, stderr } = await execa({
+      cwd: import.meta.dirname,
+      preferLocal: true,
+      reject: false,
+    })`tsx build.ts ${FREE_COURSE}/draft`;
+    expect([exitCode, stderr]).toEqual([2, expect.stringContaining('lists no lesson "draft"')]);
   });
 
   it('runs no code after a prose edit, and keeps ids when lessons move', async () => {

@@ -48,7 +48,9 @@ export function parseYaml<Value>(
     report.fault(placeAt(error.pos[0]), `YAML: ${error.message}`);
   if (document.errors.length > 0) return undefined;
 
-  const parsed = schema.safeParse(document.toJS() ?? {});
+  const parsed = schema.safeParse(document.toJS() ?? {}, {
+    error: ({ input }) => (input === undefined || input === null ? 'This is missing.' : undefined),
+  });
   if (parsed.success) return { value: parsed.data, placeOf };
   for (const { path, message } of parsed.error.issues) {
     report.fault(placeOf(...path), [...path.slice(0, 1).map(String), message].join(': '));

@@ -16,7 +16,7 @@ import { fencesOf, joinBlocks, parseBlocks, readNumbered, type Block } from './m
 import { readQuestion } from './question';
 import type { ExampleSource, FigureQuery, LessonSource, Prose } from './types';
 
-const FRONT_MATTER = /^(\s*---\n[^]*?\n)---$/m;
+const FRONT_MATTER = /^(\s*---\n[^]*?\n)---(?!.)/;
 
 const frontMatterSchema = z.strictObject({ title: z.string().min(1).max(60), dataset: z.string() });
 const name = z.string().regex(/^\w+$/).optional();
@@ -58,7 +58,13 @@ export function readLesson(
   const file = join(folder, 'lesson.md');
   const text = readText(file, report);
   if (text === undefined) return undefined;
-  const [head = '', yaml = ''] = FRONT_MATTER.exec(text) ?? [];
+  const [head, yaml = ''] = FRONT_MATTER.exec(text) ?? [];
+  if (!head) {
+    return report.fault(
+      { file, line: 1 },
+      'Start with "title:" and "dataset:" between two lines of ---.',
+    );
+  }
   const frontMatter = parseYaml(yaml, file, frontMatterSchema, report);
   if (!frontMatter) return undefined;
 

@@ -40,7 +40,7 @@ export function readQuestion(
     return report.fault(list.at, 'Mark one, two or three options with [x].');
   }
 
-  const explanation = { text: quote.text.replace(/^> ?/gm, ''), at: quote.at };
+  const explanation = { text: quote.text.replace(/^>[^\S\n]?/gm, ''), at: quote.at };
   return { number, at, prompt: joinBlocks(blocks.slice(0, -2), at), options, explanation };
 }
 

@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { difference } from 'd3-array';
 import { UsageError } from '../command';
 import { readKeyedText } from '../keyed-text';
@@ -34,8 +35,23 @@ export async function stampLanguage(
   await writeStamps(folder, stamps);
 }
 
+function reportStrayFiles(folder: string, units: Unit[], report: Report): void {
+  const written = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => /\.md\b/i.test(name))
+    .map((name) => join(folder, name));
+  const known = units.map(({ name }) => unitFile(folder, name));
+  for (const file of difference(written, known)) {
+    report.add(
+      'notice',
+      { file, line: 1 },
+      'This file is not used: no English has its name. Folders take a course’s slug, without its number.',
+    );
+  }
+}
+
 /** Reports all that is amiss in a language's files, and tells how many strings are in use. */
 export function checkLanguage(folder: string, units: Unit[], report: Report): number {
+  reportStrayFiles(folder, units, report);
   for (const { name, strings } of units) {
     const file = unitFile(folder, name);
     if (!existsSync(file)) continue;

@@ -102,6 +102,15 @@ describe('translations', () => {
     expect(lesson.build().notices).toEqual([expect.stringContaining(notice)]);
   });
 
+  it.each([`01-${UNIT}.md`, `${UNIT}.md.txt`])('point out the misnamed file %s', (name) => {
+    const { content, folder, units } = dutchLesson('');
+    const file = `../../translations/nl/${name}`;
+    content.write(file, '@quiz4.1 Het geeft een naam');
+    const report = new Report();
+    checkLanguage(folder, units(), report);
+    expect(report.list('notice').map((notice) => notice.file)).toContain(content.pathOf(file));
+  });
+
   it('list unknown, missing and unstamped strings when checked', () => {
     const lesson = dutchLesson('@lab9 Onbekend\n@quiz4.1 Het geeft een naam');
     const report = new Report();
