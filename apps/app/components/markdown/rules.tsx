@@ -72,7 +72,8 @@ export const RULES: RenderRules = {
   ),
 
   textgroup: (node, children) => <TextRun key={node.key}>{children}</TextRun>,
-  text: (node) => node.content,
+  // An amount stays on one line with its currency.
+  text: (node) => node.content.replace(/\bCHF (?=\d)/g, 'CHF\u00A0'),
   softbreak: () => ' ',
   hardbreak: () => null,
   strong: (node, children) => <Strong key={node.key}>{children}</Strong>,

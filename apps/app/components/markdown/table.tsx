@@ -11,6 +11,8 @@ import { Restyled } from './blocks';
 import { ProseContext } from './prose';
 
 const CHARACTER_WIDTH = 8.2;
+/** Greek and Cyrillic letters are this much wider. */
+const WIDE_LETTER_EXTRA = 1.2;
 const CELL_PADDING = 26;
 const WRAP_AT_CHARACTERS = 40;
 const LEAST_GROWTH = 4;
@@ -26,13 +28,18 @@ function textOf(node: ASTNode): string {
   return node.children.length > 0 ? node.children.map(textOf).join('') : node.content;
 }
 
+function wordWidth(word: string): number {
+  const wideLetters = word.match(/[\u0370-\u052F]/g)?.length ?? 0;
+  return word.length * CHARACTER_WIDTH + wideLetters * WIDE_LETTER_EXTRA;
+}
+
 /** As narrow as its longest word, so that a phone shows every column; long cells get the rest. */
 function sizeFor(cells: string[]): ColumnSize {
-  const word = Math.max(...cells.flatMap((cell) => cell.split(' ')).map(({ length }) => length));
+  const word = Math.max(...cells.flatMap((cell) => cell.split(' ')).map(wordWidth));
   const line = Math.min(Math.max(...cells.map(({ length }) => length)), WRAP_AT_CHARACTERS);
   return {
-    width: (word * CHARACTER_WIDTH + CELL_PADDING) * textScale(),
-    flexGrow: Math.max(line - word, 0) + LEAST_GROWTH,
+    width: (word + CELL_PADDING) * textScale(),
+    flexGrow: Math.max(line - word / CHARACTER_WIDTH, 0) + LEAST_GROWTH,
   };
 }
 

@@ -4,7 +4,7 @@ import Svg, { Path, Text as SvgText, type PathProps } from 'react-native-svg';
 import { useColours } from '@/src/theme/colours';
 import { fonts } from '@/src/theme/fonts';
 
-import { heatFill, useSeriesLook } from './colours';
+import { BELOW_ZERO, heatFill, useSeriesLook } from './colours';
 import { LABEL_SIZE, type Mark, type Scene } from './scene';
 
 /** Paints a scene. Memoised, since the pointer re-renders the chart around it on every move. */
@@ -20,6 +20,7 @@ export const ChartCanvas = memo(function ChartCanvas({
 
   function paint(mark: Mark): PathProps {
     if (mark.shape === 'tiles') return heatFill(mark.heat);
+    if (mark.shape === 'barsBelowZero') return { fill: BELOW_ZERO };
     const { colour, dash } = lookOf(mark.series);
     if (mark.shape !== 'line') return { fill: colour, fillOpacity: mark.opacity };
     return { fill: 'none', stroke: colour, strokeWidth: 2, strokeDasharray: dash };

@@ -70,13 +70,16 @@ export function Legend({ kind, data }: { kind: ChartPlan['kind']; data: ChartDat
         </Text>
       )}
       {kind === 'heatmap' && <HeatRamp data={data} />}
-      {hasEntries &&
-        names.slice(0, MAX_ENTRIES).map((name, series) => (
-          <View key={name} className="max-w-full flex-row items-center gap-1.5">
-            <Swatch kind={kind} series={series} />
-            <ChartNote>{name}</ChartNote>
-          </View>
-        ))}
+      {hasEntries && (
+        <View className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1">
+          {names.slice(0, MAX_ENTRIES).map((name, series) => (
+            <View key={name} className="max-w-full flex-row items-center gap-1.5">
+              <Swatch kind={kind} series={series} />
+              <ChartNote>{name}</ChartNote>
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { extent, range } from 'd3-array';
 import { scaleBand, scaleLinear } from 'd3-scale';
 
+import { valueWriter, withEmptyBins } from './bar-text';
 import { valueFrame } from './frame';
 import { isSequence } from './plan';
 import {
@@ -9,9 +10,10 @@ import {
   fitText,
   LABEL_GAP,
   shortenDates,
-  shortNumber,
+  tickPath,
   widestText,
   type Label,
+  type Mark,
   type Reading,
   type Scene,
   type Size,
@@ -22,7 +24,6 @@ type Bar = Reading & { path: string };
 
 const NAME_HEIGHT = 20;
 const GROUP_GAP = 10;
-const MAX_EXACT_CHARS = 6;
 
 /** A bar's length means something only from zero. */
 function domainFromZero(data: ChartData): number[] {
@@ -30,10 +31,20 @@ function domainFromZero(data: ChartData): number[] {
   return low === 0 && high === 0 ? [0, 1] : [Math.min(0, low), Math.max(0, high)];
 }
 
-/** Values as the grid shows them, unless some are too long to stand beside a bar. */
-function valueWriter(data: ChartData): (point: Point) => string {
-  const areShort = allPoints(data).every(({ value }) => value.length <= MAX_EXACT_CHARS);
-  return ({ value, y }) => (areShort ? value : shortNumber(y));
+function joinPaths(bars: Bar[]): string {
+  return bars.map(({ path }) => path).join('');
+}
+
+/** Colour tells the series apart, or, where there is only one, the signs. */
+function barMarks(bars: Bar[][]): Mark[] {
+  if (bars.length > 1) {
+    return bars.map((own, series) => ({ shape: 'bars', series, path: joinPaths(own) }));
+  }
+  const all = bars.flat();
+  return [
+    { shape: 'bars', series: 0, path: joinPaths(all.filter(({ point }) => point.y >= 0)) },
+    { shape: 'barsBelowZero', path: joinPaths(all.filter(({ point }) => point.y < 0)) },
+  ];
 }
 
 function placeBars(
@@ -43,20 +54,14 @@ function placeBars(
   const bars = data.series.map(({ name, points }, index) =>
     points.map((point): Bar => ({ ...place(point, index), series: name, point })),
   );
-  return {
-    readings: bars.flat(),
-    marks: bars.map((own, series) => ({
-      shape: 'bars',
-      series,
-      path: own.map(({ path }) => path).join(''),
-    })),
-  };
+  return { readings: bars.flat(), marks: barMarks(bars) };
 }
 
 function uprightBars(data: ChartData, size: Size): Scene {
   const write = valueWriter(data);
   const { y, left, right, ...frame } = valueFrame(domainFromZero(data), data.xName, size);
-  const group = scaleBand(data.categories, [left, right]).padding(0.2);
+  const categories = withEmptyBins(data.categories);
+  const group = scaleBand(categories, [left, right]).padding(0.2);
   const slot = scaleBand(range(data.series.length), [0, group.bandwidth()]).paddingInner(0.1);
   const thickness = Math.min(slot.bandwidth(), 64);
 
@@ -70,19 +75,17 @@ function uprightBars(data: ChartData, size: Size): Scene {
     const text = write(point);
     return { x, y: Math.min(end, y(0)) - LABEL_GAP, text, anchor: 'middle', strong: true };
   });
-  const valuesFit = widestText(values.map(({ text }) => text)) <= slot.step();
-  const centres = data.categories.map((name) => (group(name) ?? 0) + group.bandwidth() / 2);
+  const valueRoom = data.series.length > 1 ? slot.step() : group.step() - 2;
+  const valuesFit = widestText(values.map(({ text }) => text)) <= valueRoom;
+  const centres = categories.map((name) => (group(name) ?? 0) + group.bandwidth() / 2);
+  const xLabels = axisLabels(shortenDates(categories), centres, frame.xLabelY, size.width);
   return {
     height: size.height,
     gridPath: frame.gridPath,
-    baselinePath: `M${left},${y(0)}H${size.width}`,
+    baselinePath: `M${left},${y(0)}H${size.width}${tickPath(xLabels)}`,
     marks,
     readings,
-    labels: [
-      ...frame.labels,
-      ...axisLabels(shortenDates(data.categories), centres, frame.xLabelY, size.width),
-      ...(valuesFit ? values : []),
-    ],
+    labels: [...frame.labels, ...xLabels, ...(valuesFit ? values : [])],
   };
 }
 
@@ -115,7 +118,9 @@ function sidewaysBars(data: ChartData, width: number): Scene {
     const text = write(point);
     return { x: Math.max(end, x(0)) + LABEL_GAP - 2, y, text, anchor: 'start', strong: true };
   });
-  const baselinePath = above ? '' : `M${x(0)},0V${height}`;
+  const baselinePath = above
+    ? names.map((_, index) => `M${x(0)},${index * step + barsTop - 2}v${barsHeight + 4}`).join('')
+    : `M${x(0)},0V${height}`;
   return { height, gridPath: '', baselinePath, marks, readings, labels: [...names, ...values] };
 }
 

@@ -6,6 +6,8 @@ const SERIES_COLOURS: Record<Scheme, string[]> = {
   dark: ['#34D399', '#A78BFA', '#FBBF24', '#38BDF8', '#FB7185', '#A1A1AA', '#A3E635', '#E879F9'],
 };
 
+export const BELOW_ZERO = '#E11D48';
+
 const DASHES = [undefined, '8 5', '2 5', '12 5 2 5'];
 
 export interface SeriesLook {
@@ -23,5 +25,5 @@ export function useSeriesLook(): (series: number) => SeriesLook {
 
 /** Never so strong that ink on it loses its contrast, in either theme. */
 export function heatFill(heat: number): { fill: string; fillOpacity: number } {
-  return { fill: heat < 0 ? '#E11D48' : '#059669', fillOpacity: 0.08 + 0.72 * Math.abs(heat) };
+  return { fill: heat < 0 ? BELOW_ZERO : '#059669', fillOpacity: 0.08 + 0.72 * Math.abs(heat) };
 }

@@ -1,7 +1,14 @@
 import { max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
-import { LABEL_GAP, shortNumber, widestText, type Label, type Size } from './scene';
+import {
+  AXIS_LABEL_DROP,
+  LABEL_GAP,
+  shortNumber,
+  widestText,
+  type Label,
+  type Size,
+} from './scene';
 
 /** The plot area of a chart whose values run upwards, with that axis laid out. */
 export interface Frame {
@@ -31,7 +38,7 @@ export function valueFrame(domain: number[], xName: string, { width, height }: S
   return {
     left,
     right,
-    xLabelY: height - BOTTOM + 16,
+    xLabelY: height - BOTTOM + AXIS_LABEL_DROP,
     y,
     gridPath: ticks.map((tick) => `M${left},${tick.y}H${width}`).join(''),
     labels: [

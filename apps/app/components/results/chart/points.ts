@@ -2,12 +2,21 @@ import { extent, sort } from 'd3-array';
 import { line } from 'd3-shape';
 
 import { valueFrame } from './frame';
-import { axisLabels, LABEL_GAP, type Mark, type Reading, type Scene, type Size } from './scene';
+import {
+  axisLabels,
+  LABEL_GAP,
+  tickPath,
+  type Mark,
+  type Reading,
+  type Scene,
+  type Size,
+} from './scene';
 import { allPoints, type ChartData } from './series';
 import { xAxis } from './x-axis';
 
-const MAX_DOTTED_POINTS = 31;
-const DENSE_FROM = 300;
+/** Dots any closer together would hide the line that joins them. */
+const MIN_DOT_SPACING = 14;
+const DENSE_FROM = 100;
 
 /** A circle, square, diamond or triangle by series, so that colour is not the only key. */
 export function dotPath(x: number, y: number, r: number, series: number): string {
@@ -30,7 +39,7 @@ function dots(readings: Reading[], series: number, radius: number, opacity?: num
 }
 
 /** Starts at zero unless that would flatten the data against the top. */
-function valueDomain(data: ChartData): number[] {
+function valueDomain(data: ChartData): [number, number] {
   const [low = 0, high = 0] = extent(allPoints(data), ({ y }) => y);
   if (low === high) return [Math.min(0, low), Math.max(0, high) || 1];
   return [low > 0 && low < high / 2 ? 0 : low, high];
@@ -41,31 +50,32 @@ function pointScene(
   size: Size,
   draw: (readings: Reading[], series: number) => Mark[],
 ): Scene {
-  const frame = valueFrame(valueDomain(data), data.xName, size);
+  const [low, high] = valueDomain(data);
+  const frame = valueFrame([low, high], data.xName, size);
   const axis = xAxis(allPoints(data), [frame.left + LABEL_GAP, frame.right]);
   const placed = data.series.map(({ name, points }) =>
     points
       .map((point): Reading => ({ x: axis.place(point), y: frame.y(point.y), series: name, point }))
       .filter(({ x }) => Number.isFinite(x)),
   );
+  const xLabels = axisLabels(axis.tickTexts, axis.tickPlaces, frame.xLabelY, size.width);
+  const zeroPath = low < 0 && high > 0 ? `M${frame.left},${frame.y(0)}H${size.width}` : '';
   return {
     height: size.height,
     gridPath: frame.gridPath,
-    baselinePath: '',
+    baselinePath: zeroPath + tickPath(xLabels),
     marks: placed.flatMap(draw),
     readings: placed.flat(),
-    labels: [
-      ...frame.labels,
-      ...axisLabels(axis.tickTexts, axis.tickPlaces, frame.xLabelY, size.width),
-    ],
+    labels: [...frame.labels, ...xLabels],
   };
 }
 
 export function lineScene(data: ChartData, size: Size): Scene {
+  const isDotted = data.categories.length * MIN_DOT_SPACING <= size.width;
   return pointScene(data, size, (readings, series) => {
     const path = line()(sort(readings, ({ x }) => x).map(({ x, y }) => [x, y])) ?? '';
     const stroke: Mark = { shape: 'line', series, path };
-    return readings.length > MAX_DOTTED_POINTS ? [stroke] : [stroke, dots(readings, series, 3)];
+    return isDotted || readings.length === 1 ? [stroke, dots(readings, series, 3)] : [stroke];
   });
 }
 

@@ -25,6 +25,8 @@ export interface Series {
 export interface ChartData {
   xName: string;
   yName: string;
+  /** The column whose values name the series, if there is one. */
+  seriesName?: string;
   /** The x labels, each once, in the order of the result's rows. */
   categories: string[];
   series: Series[];
@@ -59,6 +61,7 @@ export function chartData({ columns, rows }: ResultTable, plan: ChartPlan): Char
   return {
     xName: columns[plan.x] ?? '',
     yName: plan.y.map((column) => columns[column]).join(', '),
+    seriesName: plan.series === undefined ? undefined : columns[plan.series],
     categories: [...new Set(rows.map((row) => cellLabel(row[plan.x])))],
     series: groups(named, ({ name }) => name).map(([name, points]) => ({ name, points })),
   };

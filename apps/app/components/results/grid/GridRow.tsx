@@ -6,13 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/src/lib/classes';
 
-import {
-  CELL_PADDING,
-  fractionChars,
-  type GridColumn,
-  type GridLayout,
-  type GridMark,
-} from './layout';
+import { fractionChars, type GridColumn, type GridLayout, type GridMark } from './layout';
 
 export interface OpenedCell {
   column: string;
@@ -75,7 +69,7 @@ function GridCell({ column, text, context, rowIndex }: CellProps): ReactNode {
     <View
       role={isHeader ? 'columnheader' : 'cell'}
       className="justify-center"
-      style={{ width: column.width, paddingHorizontal: CELL_PADDING }}
+      style={{ width: column.width, paddingHorizontal: layout.cellPadding }}
     >
       {mark?.columnIndex === column.index && mark.rowIndex === rowIndex && <Highlight />}
       {shown === whole ? (

@@ -19,6 +19,14 @@ describe('layOutGrid', () => {
     ]);
   });
 
+  it('sets cells closer when that brings the last column onto a phone', () => {
+    const table = { columns: ['is_delivery_day', 'order_count', 'day_count'], rows: [] };
+    expect(layOutGrid(table, 348, 1)).toMatchObject({
+      width: 348,
+      columns: [{ chars: 15 }, { chars: 11 }, { chars: 9 }],
+    });
+  });
+
   it('keeps room for every character when text is twice as large', () => {
     const table = { columns: ['at'], rows: [[{ date: '2025-03-30 02:30:00' }]] };
     expect(layOutGrid(table, 100, 2)).toMatchObject({ rowHeight: 72, columns: [{ chars: 19 }] });

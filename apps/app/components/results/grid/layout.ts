@@ -26,9 +26,14 @@ export interface GridLayout {
   width: number;
   charWidth: number;
   rowHeight: number;
+  cellPadding: number;
 }
 
-export const CELL_PADDING = 12;
+const CELL_PADDING = 12;
+/** For a result that is wider than the screen, where every pixel shows more of it. */
+const TIGHT_PADDING = 6;
+/** The first of these that brings all columns on screen is taken. */
+const PADDINGS = [CELL_PADDING, TIGHT_PADDING, 4];
 const CHAR_WIDTH = 8;
 const ROW_HEIGHT = 36;
 const MAX_CHARS = 36;
@@ -45,7 +50,6 @@ export function fractionChars(text: string): number {
 /** Every character is equally wide, so widths follow from the text without measuring it. */
 export function layOutGrid(table: ResultTable, viewport: number, textScale: number): GridLayout {
   const charWidth = CHAR_WIDTH * textScale;
-  const gutter = Math.max(2, String(table.rows.length).length) * charWidth + CELL_PADDING * 1.5;
   const measured = table.columns.map((name, index) => {
     const cells = table.rows.map((row) => row[index] ?? null);
     const types = new Set(cells.map(cellType).filter((type) => type !== 'missing'));
@@ -56,15 +60,19 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
     const lengths = texts.map((text) => text.length + (fraction && fraction - fractionChars(text)));
     const width =
       Math.min(isNumeric ? MAX_DIGITS : MAX_CHARS, Math.max(name.length, ...lengths)) * charWidth;
-    return { index, name, isNumeric, fractionChars: fraction, width: width + 2 * CELL_PADDING };
+    return { index, name, isNumeric, fractionChars: fraction, width };
   });
 
-  const needed = sum(measured, ({ width }) => width);
+  const textWidth = sum(measured, ({ width }) => width);
+  const gutter = String(table.rows.length).length * charWidth + CELL_PADDING * 1.25;
+  const spare = (viewport - gutter - textWidth) / (2 * measured.length);
+  const cellPadding = PADDINGS.find((padding) => padding <= spare) ?? TIGHT_PADDING;
+  const needed = textWidth + measured.length * 2 * cellPadding;
   const stretch = Math.min(MAX_STRETCH, Math.max(1, (viewport - gutter) / needed));
   let left = gutter;
   const columns = measured.map((column) => {
-    const width = column.width * stretch;
-    const chars = Math.floor((width - 2 * CELL_PADDING + 0.5) / charWidth);
+    const width = (column.width + 2 * cellPadding) * stretch;
+    const chars = Math.floor((width - 2 * cellPadding + 0.5) / charWidth);
     left += width;
     return { ...column, width, chars, left: left - width };
   });
@@ -74,6 +82,7 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
     width: Math.max(viewport, Math.round(left)),
     charWidth,
     rowHeight: ROW_HEIGHT * textScale,
+    cellPadding,
   };
 }
 
