@@ -1,5 +1,4 @@
-import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useWorkStore } from '@/src/stores/work.store';
 import { codeTyped, type LessonRef } from './edits';
@@ -13,36 +12,28 @@ interface SavedCode {
   setCode: (code: string) => void;
 }
 
-function fits(code: string): boolean {
-  return code.length <= MAX_CODE_LENGTH;
-}
-
 /**
- * A lab's code, saved as it is typed. Code from another device shows until the learner types here,
- * and again once they have left the lab or the app: never under their fingers.
+ * One lab's code, saved as it is typed. Code from another device shows until the learner types
+ * here, and again once they have left the lab or the app: never under their fingers.
  */
 export function useSavedCode(
   lesson: LessonRef,
   lab: { id: string; starter_code: string },
 ): SavedCode {
   const saved = useWorkStore((state) => state.lessons[lesson.id]?.last_code[lab.id]);
-  const [typed, setTyped] = useState<{ labId: string; code: string }>();
+  const [typed, setTyped] = useState<string>();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') setTyped((last) => (last && fits(last.code) ? undefined : last));
+      if (state === 'background') setTyped(undefined);
     });
     return () => subscription.remove();
   }, []);
 
-  const setCode = useCallback(
-    (code: string) => {
-      setTyped({ labId: lab.id, code });
-      if (fits(code)) record(codeTyped(lesson, lab.id, code), SEND_TYPING_WITHIN_MS);
-    },
-    [lesson, lab.id],
-  );
+  function setCode(code: string): void {
+    setTyped(code);
+    record(codeTyped(lesson, lab.id, code), SEND_TYPING_WITHIN_MS);
+  }
 
-  const code = typed?.labId === lab.id ? typed.code : (saved ?? lab.starter_code);
-  return { code, setCode };
+  return { code: typed ?? saved ?? lab.starter_code, setCode };
 }

@@ -14,8 +14,6 @@ export interface LabProps {
 
 /** A lab with the learner's work on it, which a lesson keeps and a review does not. */
 export interface LabWork extends LabProps {
-  code: string;
-  setCode: (code: string) => void;
   attempt: Attempt;
   setAttempt: (attempt: Attempt) => void;
   passedBefore: boolean;

@@ -8,12 +8,14 @@ import { Shortcuts } from '@/components/workbench/Shortcuts';
 import { useIsWide } from '@/src/hooks/use-breakpoint';
 
 import type { LabSession } from '../hooks/use-lab';
+import { useLabCode } from '../hooks/use-lab-code';
 import { isTextLarge } from '../large-text';
 
 export function LabActions({ session }: { session: LabSession }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { runner, code, isPassed } = session;
+  const { runner, isPassed } = session;
+  const { code } = useLabCode();
   // Beside a third button or large text, a phone has no width left for icons.
   const withIcons = isWide || (!isPassed && !isTextLarge());
   const width = isWide ? 'min-w-36' : 'min-w-[28%] grow px-[12px]';

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
 import { CodePanel } from '@/components/editor/CodePanel';
+import { panelHeightFor } from '@/components/editor/panel-height';
 import { StripButton } from '@/components/editor/StripButton';
 import { errorLineOf } from '@/components/workbench/use-runner';
+import { useIsWide } from '@/src/hooks/use-breakpoint';
 import { useDataset } from '@/src/queries/dataset';
 
 import type { LabSession } from '../hooks/use-lab';
+import { useLabCode } from '../hooks/use-lab-code';
 
 interface LabCodeProps {
   session: LabSession;
@@ -16,7 +19,9 @@ interface LabCodeProps {
 
 export function LabCode({ session, editorRef }: LabCodeProps): ReactNode {
   const { t } = useTranslation();
-  const { lab, code, setCode } = session;
+  const isWide = useIsWide();
+  const { lab } = session;
+  const { code, setCode } = useLabCode();
   const tables = useDataset(session.dataset).data?.tables;
   const [beforeReset, setBeforeReset] = useState(lab.starter_code);
   const canUndoReset = code === lab.starter_code && beforeReset !== code;
@@ -28,7 +33,8 @@ export function LabCode({ session, editorRef }: LabCodeProps): ReactNode {
 
   return (
     <CodePanel
-      className="flex-1"
+      className={isWide ? 'shrink' : 'flex-1'}
+      style={isWide && { height: panelHeightFor(code, isWide) }}
       editorRef={editorRef}
       language={lab.language}
       tables={tables}

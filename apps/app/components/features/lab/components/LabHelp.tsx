@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 
 import { nextHelp } from '../attempt';
 import type { LabSession } from '../hooks/use-lab';
+import { useLabCode } from '../hooks/use-lab-code';
 import { Prose } from './Prose';
 
 interface HelpProps {
@@ -23,9 +24,10 @@ function HelpButton(props: ButtonProps): ReactNode {
 function Solution({ session }: HelpProps): ReactNode {
   const { t } = useTranslation();
   const { solution, language } = session.lab;
+  const { setCode } = useLabCode();
 
   function copy(): void {
-    session.setCode(solution);
+    setCode(solution);
     session.show('code');
   }
 
@@ -37,6 +39,13 @@ function Solution({ session }: HelpProps): ReactNode {
       <CodeBlock code={solution} language={language} />
       {!session.isPassed && <HelpButton icon="copy" label={t('lab.useSolution')} onPress={copy} />}
     </View>
+  );
+}
+
+function PlaygroundLink({ session: { lab, dataset } }: HelpProps): ReactNode {
+  const { code } = useLabCode();
+  return (
+    <OpenInPlayground language={lab.language} dataset={dataset} code={code} chart={lab.chart} />
   );
 }
 
@@ -94,12 +103,7 @@ export function LabHelp({ session }: HelpProps): ReactNode {
           {!showsSolution && (
             <HelpButton icon="eye" label={t('lab.compare')} onPress={() => setIsComparing(true)} />
           )}
-          <OpenInPlayground
-            language={lab.language}
-            dataset={session.dataset}
-            code={session.code}
-            chart={lab.chart}
-          />
+          <PlaygroundLink session={session} />
         </View>
       ) : (
         <NextHelp session={session} />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewProps } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
-import { panelHeightFor } from '@/components/editor/panel-height';
 import { Column } from '@/components/layout/Column';
 import { Segments } from '@/components/ui/Segments';
 import { EngineNotice } from '@/components/workbench/EngineNotice';
@@ -85,7 +84,6 @@ export function LabLayout(work: LabWork): ReactNode {
             <KeptPane
               isShown={isWide || pane === 'code'}
               className={isWide ? 'max-h-[56%]' : 'flex-1'}
-              style={isWide && { height: panelHeightFor(work.code, isWide) }}
             >
               <LabCode session={session} editorRef={editor} />
             </KeptPane>

@@ -12,6 +12,7 @@ import { ScrollPane } from '@/components/workbench/ScrollPane';
 import { useIsWide } from '@/src/hooks/use-breakpoint';
 
 import type { LabSession } from '../hooks/use-lab';
+import { useLabCode } from '../hooks/use-lab-code';
 import { ExpectedColumns } from './ExpectedColumns';
 import { LabHelp } from './LabHelp';
 import { Prose } from './Prose';
@@ -19,7 +20,7 @@ import { Prose } from './Prose';
 /** Where the editor is in another pane: the code that the task speaks of, and the way to it. */
 function CodePreview({ session }: { session: LabSession }): ReactNode {
   const { t } = useTranslation();
-  const { code, lab } = session;
+  const { code } = useLabCode();
   return (
     <Touchable
       aria-label={t('lab.editCode')}
@@ -35,7 +36,7 @@ function CodePreview({ session }: { session: LabSession }): ReactNode {
       </View>
       {code.trim() !== '' && (
         <View aria-hidden className="pointer-events-none">
-          <CodeBlock code={code} language={lab.language} />
+          <CodeBlock code={code} language={session.lab.language} />
         </View>
       )}
     </Touchable>
