@@ -8,7 +8,10 @@ const { columns, rows } = sqlLab.expected;
 const lastColumn = columns.at(-1)!;
 const MARK = { name: 'The first difference is here' };
 
-test('Check names what is wrong, and passes the right answer', async ({ page, learner }) => {
+test('acceptance 2 and 3: Check names what is wrong, and passes the right answer', async ({
+  page,
+  learner,
+}) => {
   await learner.open(page, sqlLab.path);
   const solved = `FROM (${sqlLab.solution})`;
 
@@ -69,7 +72,7 @@ test('Check names what is wrong, and passes the right answer', async ({ page, le
   });
 });
 
-test('an endless Python loop times out while the app keeps responding', async ({
+test('acceptance 4: an endless Python loop times out while the app keeps responding', async ({
   page,
   learner,
 }) => {

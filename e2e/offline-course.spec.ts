@@ -26,7 +26,7 @@ test.describe('with the service worker', () => {
     learner,
   }) => {
     await learner.open(page, coursePath());
-    await expect(shown(page, /[\d.]+ MB to download/)).toBeVisible();
+    await expect(shown(page, /offline \([\d.]+\sMB\)/)).toBeVisible();
     await downloadCourse(page);
     await workerInControl(page);
     await context.setOffline(true);
@@ -65,7 +65,7 @@ test.describe('with the service worker', () => {
     await expect(shown(page, /^(Lab data|SQL and Python engines)$/)).toHaveCount(0);
 
     await page.goto(coursePath());
-    await expect(shown(page, /MB to download/)).toBeVisible();
+    await expect(shown(page, /offline \([\d.]+\sMB\)/)).toBeVisible();
     await workerInControl(page);
     await context.setOffline(true);
     page = await restart(page, lessonPath(lesson, 'lab-1'));
@@ -125,7 +125,7 @@ test('full storage is named, and work still reaches the server', async ({
   site,
 }) => {
   await learner.open(page, coursePath());
-  await expect(shown(page, /MB to download/)).toBeVisible();
+  await expect(shown(page, /offline \([\d.]+\sMB\)/)).toBeVisible();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: 1 });
   await button(page, 'Download course').click();

@@ -34,7 +34,7 @@ async function goOfflineOnceReady(page: Page) {
 
 const savedCode = (code: string) => ({ items: [{ last_code: { [lab1.id]: code } }] });
 
-test('check 9: work done offline on two devices comes together on both', async ({
+test('acceptance 9: work done offline on two devices comes together on both', async ({
   page,
   newDevice,
   learner,
@@ -112,7 +112,7 @@ test('a Wi-Fi login page counts as offline, and signs no one out', async ({ page
   await learner.finishLessons(freeCourse.lessons);
   await learner.open(page, coursePath());
   await expect(button(page, 'Take the exam')).toBeEnabled();
-  await expect(shown(page, /MB to download/)).toBeVisible();
+  await expect(shown(page, /offline \([\d.]+\sMB\)/)).toBeVisible();
 
   await page.route('**/api/**', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Welcome aboard</h1>' }),

@@ -4,7 +4,3 @@ import { NO_WORK } from '@/src/sync/work';
 
 /** The signed-in learner's work: what the server has confirmed, with the queue laid over it. */
 export const useWorkStore = create<SyncState>(() => ({ ...NO_WORK, unsynced: 0, pulled: false }));
-
-export function useUnsyncedCount(): number {
-  return useWorkStore((state) => state.unsynced);
-}

@@ -1,4 +1,4 @@
-import type { Snippet } from '@datacairn/core/sync';
+import { MAX_SNIPPETS, type Snippet } from '@datacairn/core/sync';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useWorkStore } from '@/src/stores/work.store';
@@ -22,10 +22,12 @@ export function useSnippets(): Snippet[] {
   );
 }
 
-/** Returns the snippet's id. */
-export function saveSnippet({ id = randomUUID(), ...fields }: SnippetDraft): string {
+export function useHasRoomForSnippet(): boolean {
+  return useWorkStore((state) => Object.keys(state.snippets).length < MAX_SNIPPETS);
+}
+
+export function saveSnippet({ id = randomUUID(), ...fields }: SnippetDraft): void {
   record(snippetSaved({ ...fields, id, deleted: false }));
-  return id;
 }
 
 export function deleteSnippet(id: string): void {

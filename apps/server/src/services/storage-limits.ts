@@ -1,4 +1,4 @@
-import type { CheckedPush, Indexed, Rejection } from '@datacairn/core/sync';
+import { MAX_SNIPPETS, type CheckedPush, type Indexed, type Rejection } from '@datacairn/core/sync';
 import { difference, partition, uniq } from 'es-toolkit';
 import type { Executor } from '../db/database';
 import { countStored } from '../repositories/progress.repository';
@@ -6,7 +6,7 @@ import type { Stored } from './merge-push';
 import type { Learner } from './session.service';
 
 /** Beyond years of daily study. They keep one account from filling the database. */
-export const STORAGE_LIMITS = { activity: 200_000, snippets: 5000 };
+export const STORAGE_LIMITS = { activity: 200_000, snippets: MAX_SNIPPETS };
 
 /** Rejects the new entries for which a learner has no room. What is stored can always be changed. */
 export async function withinStorageLimits(

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { LOCALES } from '../locale';
-import { normaliseCode, normaliseEmail, SIGN_IN_CODE_LENGTH } from '../names';
+import { MAX_EMAIL_LENGTH, normaliseCode, normaliseEmail, SIGN_IN_CODE_LENGTH } from '../names';
 import { profileSchema } from './profile';
-
-const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z
   .string()

@@ -26,6 +26,13 @@ test('an address is trimmed and lower-cased', () => {
   expect(normaliseEmail(' IPEK@Example.test\u200F ')).toBe('ipek@example.test');
 });
 
+test.each(['a@Müller.test', 'a@mu\u0308ller.test', 'a@xn--mller-kva.test'])(
+  '%s is one address',
+  (typed) => {
+    expect(normaliseEmail(typed)).toBe('a@xn--mller-kva.test');
+  },
+);
+
 test.each([
   ["Zoë Müller-D'Arc", [], "Zoë Müller-D'Arc"],
   ['Ali تجريبي 测试 Име', [], 'Ali تجريبي 测试 Име'],

@@ -10,6 +10,8 @@ import {
 } from '../progress';
 
 export const MAX_SNIPPET_NAME_LENGTH = 80;
+/** For each learner, counting the markers of deleted ones. */
+export const MAX_SNIPPETS = 5000;
 
 export const snippetSchema = z.object({
   id: idSchema,

@@ -7,9 +7,15 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/src/stores/toast.store';
-import { saveSnippet, useSnippets, type SnippetDraft } from '@/src/sync/snippets';
+import {
+  saveSnippet,
+  useHasRoomForSnippet,
+  useSnippets,
+  type SnippetDraft,
+} from '@/src/sync/snippets';
 
 const formSchema = z.object({ name: snippetSchema.shape.name.min(1) });
 
@@ -27,8 +33,10 @@ export function SaveDialog({ draft, onSaved, onClose }: SaveDialogProps): ReactN
   });
   const { field, fieldState } = useController({ control, name: 'name' });
   const namesake = useSnippets().find(({ name }) => name === field.value.trim());
+  const canSave = useHasRoomForSnippet() || namesake !== undefined;
 
   const submit = handleSubmit(({ name }) => {
+    if (!canSave) return;
     saveSnippet({ ...draft, name, id: namesake?.id });
     showToast(t('playground.save.done'));
     onSaved(name);
@@ -48,7 +56,9 @@ export function SaveDialog({ draft, onSaved, onClose }: SaveDialogProps): ReactN
         onChangeText={field.onChange}
         onSubmitEditing={() => void submit()}
       />
+      {!canSave && <Notice tone="warning" message={t('playground.save.full')} />}
       <Button
+        disabled={!canSave}
         label={namesake ? t('playground.save.replace') : t('common.save')}
         onPress={() => void submit()}
       />
