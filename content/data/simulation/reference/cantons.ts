@@ -41,4 +41,8 @@ export const CANTONS: readonly Canton[] = ROWS.map(([code, name, language, popul
 export const HUBS: readonly Hub[] = ['Zurich', 'Bern', 'Lausanne'];
 
 /** Each hub's share of customers. */
-export const HUB_SHARES: Readonly<Record<Hub, number>> = { Zurich: 0.48, Bern: 0.28, Lausanne: 0.24 };
+export const HUB_SHARES: Readonly<Record<Hub, number>> = {
+  Zurich: 0.48,
+  Bern: 0.28,
+  Lausanne: 0.24,
+};

@@ -18,7 +18,7 @@ const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;
 
 export function repairSql(source: string): string {
   let text = '';
-  for (let at = 0; at < source.length; ) {
+  for (let at = 0; at < source.length;) {
     const piece = readPiece(source, at);
     text += piece.text;
     at = piece.end;
