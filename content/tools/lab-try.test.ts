@@ -27,24 +27,27 @@ async function labTry(args: string[], env: Record<string, string> = {}) {
   return { ...result, reports: parseLines(result.stdout) as CaseReport[] };
 }
 
-describe.each(['Europe/Zurich', 'America/Los_Angeles'])('the sample cases in %s', (TZ) => {
-  let reports: CaseReport[] = [];
-  beforeAll(async () => {
-    const result = await labTry([SAMPLES_FILE], { TZ });
-    expect(result.exitCode, result.stderr).toBe(0);
-    reports = result.reports;
-  }, 240_000);
+describe.concurrent.each(['Europe/Zurich', 'America/Los_Angeles'])(
+  'the sample cases in %s',
+  (TZ) => {
+    let reports: CaseReport[] = [];
+    beforeAll(async () => {
+      const result = await labTry([SAMPLES_FILE], { TZ });
+      expect(result.exitCode, result.stderr).toBe(0);
+      reports = result.reports;
+    }, 240_000);
 
-  it('come back in file order', () => {
-    expect(reports.map(({ id }) => id)).toEqual(samples.map(({ id }) => id));
-  });
+    it('come back in file order', () => {
+      expect(reports.map(({ id }) => id)).toEqual(samples.map(({ id }) => id));
+    });
 
-  it.each(samples)('$id', ({ id, why, want: { mentions = [], ...want } }) => {
-    const report = reports.find((candidate) => candidate.id === id);
-    expect(report, why).toMatchObject(want);
-    for (const word of mentions) expect(report?.message).toContain(word);
-  });
-});
+    it.each(samples)('$id', ({ id, why, want: { mentions = [], ...want } }) => {
+      const report = reports.find((candidate) => candidate.id === id);
+      expect(report, why).toMatchObject(want);
+      for (const word of mentions) expect(report?.message).toContain(word);
+    });
+  },
+);
 
 describe('the file of cases', () => {
   it('may have a BOM, CRLF, blank lines and faulty lines, and a relative path', async () => {

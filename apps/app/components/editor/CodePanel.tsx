@@ -1,6 +1,6 @@
 import type { LabLanguage } from '@datacairn/core/check';
 import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
-import { useMemo, useState, type ReactNode, type RefObject } from 'react';
+import { memo, useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
@@ -34,6 +34,34 @@ interface CodePanelProps extends Pick<ViewProps, 'className' | 'style'> {
   /** Further buttons of the strip above the code. */
   children?: ReactNode;
 }
+
+const StripStart = memo(function StripStart({
+  languageName,
+  editorRef,
+}: Pick<CodePanelProps, 'editorRef'> & { languageName: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="grow items-start">
+        <Text variant="eyebrow" language="en" className="text-syntax-string">
+          {languageName}
+        </Text>
+      </View>
+      <StripButton
+        iconOnly
+        icon="corner-up-left"
+        label={t('editor.undo')}
+        onPress={() => editorRef.current?.undo?.()}
+      />
+      <StripButton
+        iconOnly
+        icon="corner-up-right"
+        label={t('editor.redo')}
+        onPress={() => editorRef.current?.redo?.()}
+      />
+    </>
+  );
+});
 
 export function CodePanel({
   editorRef,
@@ -89,23 +117,7 @@ export function CodePanel({
       style={style}
     >
       <View className="flex-row flex-wrap items-center bg-editor-raised pe-1 ps-4">
-        <View className="grow items-start">
-          <Text variant="eyebrow" language="en" className="text-syntax-string">
-            {languageName}
-          </Text>
-        </View>
-        <StripButton
-          iconOnly
-          icon="corner-up-left"
-          label={t('editor.undo')}
-          onPress={() => editorRef.current?.undo?.()}
-        />
-        <StripButton
-          iconOnly
-          icon="corner-up-right"
-          label={t('editor.redo')}
-          onPress={() => editorRef.current?.redo?.()}
-        />
+        <StripStart languageName={languageName} editorRef={editorRef} />
         {children}
       </View>
       <View className="flex-1">

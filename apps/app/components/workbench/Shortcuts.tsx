@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 
 /** The editor's keys, for screens that are likely to have a keyboard. */
-export function Shortcuts({ withCheck = false }: { withCheck?: boolean }): ReactNode {
+export const Shortcuts = memo(function Shortcuts({
+  withCheck = false,
+}: {
+  withCheck?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const isApple =
     Platform.OS === 'web' ? navigator.userAgent.includes('Mac') : Platform.OS === 'ios';
@@ -29,4 +33,4 @@ export function Shortcuts({ withCheck = false }: { withCheck?: boolean }): React
       ))}
     </View>
   );
-}
+});

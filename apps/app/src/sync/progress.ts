@@ -23,6 +23,7 @@ function haveSameMarks(a: ProgressByLesson, b: ProgressByLesson): boolean {
     Object.keys(a).length === Object.keys(b).length &&
     Object.values(a).every((lesson) => {
       const other = b[lesson.lesson_id];
+      if (lesson === other) return true;
       return (
         lesson.status === other?.status &&
         lesson.quiz_best === other.quiz_best &&
@@ -32,11 +33,13 @@ function haveSameMarks(a: ProgressByLesson, b: ProgressByLesson): boolean {
   );
 }
 
-let marks: ProgressByLesson = {};
+let compared: ProgressByLesson = {};
+let marks = compared;
 
 /** Keeps its identity while only code changes, so that a keystroke redraws no other screen. */
 function selectMarks({ lessons }: Work): MarksByLesson {
-  if (marks !== lessons && !haveSameMarks(marks, lessons)) marks = lessons;
+  if (compared !== lessons && !haveSameMarks(compared, lessons)) marks = lessons;
+  compared = lessons;
   return marks;
 }
 

@@ -40,16 +40,25 @@ const LOCK = `
 export class Databases {
   private tables: readonly ArrowTable[] = [];
   private readonly files = new Set<string>();
+  /** The open database, while nothing has run in it. */
+  private unused?: { path: string; connection: number };
 
   constructor(private readonly bindings: DuckDBBindings) {}
 
   setTables(tables: readonly ArrowTable[]): void {
+    this.closeUnused();
     this.dropFiles();
     this.tables = tables;
   }
 
   /** Opens afresh every time, since even a SELECT can change state, as `enable_logging()` does. */
   openReadOnly(rows: Rows): number {
+    const { unused } = this;
+    if (unused?.path === pathOf(rows)) {
+      this.unused = undefined;
+      return unused.connection;
+    }
+    this.closeUnused();
     const connection = openDatabase(this.bindings, {
       path: this.fileOf(rows),
       accessMode: DuckDBAccessMode.READ_ONLY,
@@ -59,9 +68,18 @@ export class Databases {
     return connection;
   }
 
+  /** Spares the next run on these rows the wait for opening. */
+  openAhead(rows: Rows): void {
+    this.unused = { path: pathOf(rows), connection: this.openReadOnly(rows) };
+  }
+
+  private closeUnused(): void {
+    if (this.unused) this.bindings.disconnect(this.unused.connection);
+    this.unused = undefined;
+  }
+
   private fileOf(rows: Rows): string {
-    // One file name in many folders, so that the database is called the same in all of them.
-    const path = `${[rows.variant, ...Object.values<string | number>(rows.rowOrder ?? {})].join('-')}/lab.db`;
+    const path = pathOf(rows);
     if (!this.files.has(path)) {
       if (this.files.size === MAX_FILES) this.dropFiles();
       this.write(path, rows);
@@ -101,6 +119,11 @@ export class Databases {
     this.bindings.dropFiles([...this.files].flatMap(withLog));
     this.files.clear();
   }
+}
+
+/** One file name in many folders, so that the database is called the same in all of them. */
+function pathOf({ variant, rowOrder }: Rows): string {
+  return `${[variant, ...Object.values<string | number>(rowOrder ?? {})].join('-')}/lab.db`;
 }
 
 function withLog(path: string): string[] {

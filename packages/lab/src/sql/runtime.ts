@@ -1,41 +1,47 @@
 import type { RunFailure, RunOutcome } from '@datacairn/core/check';
 
 import type { CodeRun } from '../engine/types';
-import type { RunControl, Runtime } from '../worker/runtime';
+import type { ArrowTable, RunControl, Runtime } from '../worker/runtime';
 import { Databases } from './databases';
 import type { DuckDb } from './duckdb';
 import { describeError, isReported } from './errors';
 import { intentOf } from './guard';
+import { IdleWork } from './idle-work';
 import { runQuery, type Session } from './query';
+import { rehearsalQueries } from './rehearsal';
 import { splitStatements } from './statements';
 
 /** WebAssembly memory never shrinks, so only a new worker gives back what a greedy run took. */
 const GREEDY_RUN_BYTES = 128 * 1024 * 1024;
 
-/** Browsers compile each function on its first call. This calls those that most labs need. */
-const WARM_UP = `
-  WITH t AS (
-    SELECT i::INTEGER AS id, (i % 7)::VARCHAR AS label, (i / 3)::DECIMAL(12, 2) AS amount,
-      TIMESTAMP '2025-01-01' + to_days(i::INTEGER) AS moment
-    FROM range(50) AS r(i))
-  SELECT a.label, date_trunc('month', b.moment), count(DISTINCT b.id), round(avg(b.amount), 2),
-    rank() OVER (ORDER BY sum(a.amount))
-  FROM t AS a JOIN t AS b USING (id) WHERE a.label <> '0' GROUP BY ALL ORDER BY 3 DESC LIMIT 5`;
-
 const READ_ONLY: RunFailure = { kind: 'refused', reason: 'read_only' };
 
 export function createSqlRuntime({ bindings, memoryBytes, wasDeniedMemory }: DuckDb): Runtime {
   const databases = new Databases(bindings);
+  const idle = new IdleWork();
+  const openAhead = (): void => databases.openAhead({ variant: 'data' });
+  let tableNames: string[] = [];
+
+  function load(tables: readonly ArrowTable[]): void {
+    idle.cancel();
+    databases.setTables(tables);
+    tableNames = tables.map(({ name }) => name);
+  }
+
+  function rehearse(query: string): void {
+    const connection = databases.openReadOnly({ variant: 'data' });
+    bindings.runQuery(connection, query);
+    bindings.disconnect(connection);
+  }
 
   function warmUp(): void {
-    for (const variant of ['data', 'twin'] as const) {
-      const connection = databases.openReadOnly({ variant });
-      bindings.runQuery(connection, WARM_UP);
-      bindings.disconnect(connection);
-    }
+    const writeTwin = (): void => databases.openAhead({ variant: 'twin' });
+    const rehearsals = rehearsalQueries(tableNames).map((query) => () => rehearse(query));
+    idle.plan([writeTwin, ...rehearsals, openAhead]);
   }
 
   async function run({ code, ...rows }: CodeRun, control: RunControl): Promise<RunOutcome> {
+    idle.cancel();
     const connection = databases.openReadOnly(rows);
     const memoryBefore = memoryBytes();
     control.startClock();
@@ -55,10 +61,11 @@ export function createSqlRuntime({ bindings, memoryBytes, wasDeniedMemory }: Duc
     }
     bindings.disconnect(connection);
     if (wasDeniedMemory() || memoryBytes() - memoryBefore > GREEDY_RUN_BYTES) control.retire();
+    else idle.plan([openAhead]);
     return outcome;
   }
 
-  return { load: (tables) => databases.setTables(tables), warmUp, run };
+  return { load, warmUp, run };
 }
 
 async function runGuarded(session: Session, code: string): Promise<RunOutcome> {

@@ -20,6 +20,9 @@ interface ResultGridProps {
   maxHeight: number;
 }
 
+/** FlashList would lay the page out anew after every two rows. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 /** The first rows, the last of them giving way to a marked row that lies beyond. */
 function rowsToShow(rowCount: number, marked = 0): number[] {
   const first = range(Math.min(rowCount, LAB_LIMITS.gridRows));
@@ -85,6 +88,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
                 tabIndex={height === maxHeight ? 0 : undefined}
                 nestedScrollEnabled
                 data={shown}
+                overrideProps={FIRST_DRAW}
                 onLoad={() => setIsDrawn(true)}
                 renderItem={({ item }) => (
                   <GridRow row={table.rows[item] ?? []} rowIndex={item} context={context} />
