@@ -13,8 +13,6 @@ module.exports = {
   darkMode: 'class',
   // On a touch screen, hover would stick to whatever was last tapped.
   future: { hoverOnlyWhenSupported: true },
-  // Otherwise every element gets fifty variables, which slows each change of style.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     extend: {
       colors: { ...themed, ...palette.fixed },

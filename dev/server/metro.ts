@@ -42,8 +42,9 @@ export const PHONE: Target = {
 /** Resolves once the web app is ready to open. If Metro ends, so does this process. */
 export async function startMetro(target: Target, appUrl: string, serverUrl: string): Promise<void> {
   await buildAppAssets(WORKSPACE);
-  const options = { env: { EXPO_PUBLIC_SERVER_URL: serverUrl }, reject: false };
-  const expo = target.startExpo(['start', '--port', new URL(appUrl).port], options);
+  // Bundled lazily, the first lesson would keep its reader waiting.
+  const env = { EXPO_PUBLIC_SERVER_URL: serverUrl, EXPO_NO_METRO_LAZY: '1' };
+  const expo = target.startExpo(['start', '--port', new URL(appUrl).port], { env, reject: false });
   void expo.then(({ exitCode }) => process.exit(exitCode));
 
   // Metro bundles on the first request. Making it now lets that overlap with the content's build.
