@@ -2,6 +2,7 @@
 module.exports = {
   globalSetup: '<rootDir>/test/start-server.js',
   globalTeardown: '<rootDir>/test/stop-server.js',
+  maxWorkers: 2,
   testTimeout: 180_000,
   // React Native's own mocks leave timers running.
   forceExit: true,

@@ -18,7 +18,7 @@ const PREBUILD_INPUTS = [
 async function checkExports(folder: string): Promise<void> {
   await runExpo(
     APP_WORKSPACE,
-    ['export', '--source-maps', '--no-bytecode', '--output-dir', folder],
+    ['export', '--source-maps', '--no-bytecode', '--no-minify', '--output-dir', folder],
     {
       // Expo would copy the web's engine files into the phones' export too.
       env: { EXPO_PUBLIC_FOLDER: 'none' },
