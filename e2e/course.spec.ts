@@ -32,6 +32,10 @@ test('acceptance 5: a quiz at 60% leaves the lesson in progress, and 80% finishe
   await button(page, `1 ${lesson.title.en} In progress`).click();
   await takeQuiz(page, lesson.quiz, 4);
   await expect(shown(page, 'Lesson done')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Next lesson')).toBeVisible();
+  await button(page, 'Retry').click();
+  await expect(shown(page, '0/5 answered')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, `${lesson.title.en} Done`)).toBeVisible();
   await expect(shown(page, '20%')).toBeVisible();
@@ -92,7 +96,9 @@ test.describe('on a phone', () => {
       await button(page, /^(Next lesson|Go to the exam)$/).click();
     }
     await expect(button(page, 'Start the exam')).toBeEnabled();
-    await page.goto('/');
+    await button(page, 'Back').click();
+    await expect(button(page, 'Take the exam')).toBeInViewport();
+    await button(page, 'Back').click();
     await expect(button(page, /^Data-Driven Decisions, .*100% done/)).toBeVisible();
   });
 });

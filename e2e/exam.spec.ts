@@ -138,6 +138,8 @@ test('a refused start disables exam and checkout until the state has been read a
   await expect(button(page, 'Start the exam')).toBeDisabled();
 
   await button(page, 'Back').click();
+  await expect(button(page, 'Take the exam')).toBeDisabled();
+  await button(page, 'Back').click();
   await button(page, /^SQL Basics/).click();
   await expect(button(page, 'Subscribe')).toBeDisabled();
   await expect(shown(page, /briefly unavailable/)).toBeVisible();

@@ -102,7 +102,9 @@ test('hints open one by one, and the solution after three failed Checks', async 
     await expect(page.getByText(`the solution after ${left}`)).toBeVisible();
     await button(page, 'Check').click();
   }
+  await page.setViewportSize({ width: 360, height: 560 });
   await button(page, 'Show the solution').click();
+  await expect(button(page, 'Copy into the editor')).toBeInViewport();
   await button(page, 'Copy into the editor').click();
   await expectCode(page, sqlLab.solution);
   await button(page, 'Check').click();

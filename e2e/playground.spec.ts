@@ -105,4 +105,7 @@ test('a passed lab opens in the Playground, where Pro datasets stay locked', asy
   await button(page, 'Dataset: shop').click();
   await page.getByRole('radio', { name: /^growth Pro/ }).click();
   await expect(button(page, /^Subscribe/)).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(sqlLab.path);
 });

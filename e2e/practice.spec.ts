@@ -43,6 +43,7 @@ test('a missed question returns the next day, offline too, on one schedule', asy
 
   await learner.finishLessons([lesson]);
   await page.goto(lessonPath(lesson, 'quiz'));
+  await button(page, 'Retry').click();
   await takeQuiz(page, lesson.quiz, lesson.quiz.length - 1);
   await page.goto('/practice');
   await expect(nextReview(page)).toHaveText('Next review: tomorrow');
@@ -105,20 +106,21 @@ test('a streak lasts over midnight and a clock change, and ends with a day misse
     await expect(shown(page, 'Nothing to review yet')).toBeVisible();
     await expect(shown(page, nudge)).toBeVisible();
   }
-  async function study(streak: string) {
+  async function study(day: number) {
     await page.goto(lessonPath(lesson, 'quiz'));
+    if (day > 1) await button(page, 'Retry').click();
     await takeQuiz(page, lesson.quiz);
     await page.goto('/');
-    await expect(button(page, streak)).toBeVisible();
+    await expect(button(page, `${day}-day streak`)).toBeVisible();
   }
 
   // In Zurich: Saturday 23:30, Sunday 00:30, and 23 hours later Monday 00:30.
   await openPractice(-2.5, /starts your streak/);
-  await study('1-day streak');
+  await study(1);
   await openPractice(-1.5, /to keep it going/);
-  await study('2-day streak');
+  await study(2);
   await openPractice(21.5, /to keep it going/);
-  await study('3-day streak');
+  await study(3);
 
   await openPractice(21.5 + 48, /starts your streak/);
   await expect(shown(page, 'Longest: 3 days')).toBeVisible();

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { PaywallScreen } from '@/components/features/paywall/PaywallScreen';
+import { useGoBack } from '@/src/hooks/use-go-back';
 import type { RouteProps } from '@/src/types/routes';
 
 export function PaywallRoute({ route: { params } }: RouteProps<'Paywall'>): ReactNode {
-  return <PaywallScreen courseSlug={params?.course} outcome={params?.checkout} />;
+  const goBack = useGoBack();
+  return <PaywallScreen courseSlug={params?.course} outcome={params?.checkout} onClose={goBack} />;
 }

@@ -5,6 +5,7 @@ import { NotFoundScreen } from '@/components/boundary/NotFoundScreen';
 import { PaywallScreen } from '@/components/features/paywall/PaywallScreen';
 import { SimplePage } from '@/components/layout/SimplePage';
 import { QueryState } from '@/components/ui/QueryState';
+import { useGoHome } from '@/src/hooks/use-go-back';
 import { useCatalogue } from '@/src/queries/catalogue';
 import { useCourse } from '@/src/queries/course';
 
@@ -15,11 +16,13 @@ interface CourseGateProps {
 
 /** Loads a course for the screens inside it, or shows why it cannot be opened. */
 export function CourseGate({ slug, children }: CourseGateProps): ReactNode {
+  const goHome = useGoHome();
   const catalogue = useCatalogue();
   const listed = catalogue.data?.courses.find((course) => course.slug === slug);
   const course = useCourse(listed?.locked ? undefined : listed?.id);
 
-  if (listed?.locked) return <PaywallScreen courseSlug={slug} />;
+  // After a lapse the steps behind this one are locked too, so closing leaves them all.
+  if (listed?.locked) return <PaywallScreen courseSlug={slug} onClose={goHome} />;
   if (course.data) return children(course.data);
   if (catalogue.data && !listed && !catalogue.isFetching) return <NotFoundScreen />;
   return (

@@ -53,10 +53,13 @@ export function CourseScreen({ course }: { course: Course }): ReactNode {
       <CourseCover area={course.area} seed={course.order} />
     </View>
   );
+  const exam = lessons.length > 0 && <ExamCard course={course} lessonsLeft={unfinished.length} />;
+  // With every lesson done the exam is the next thing, so a phone shows it without scrolling.
+  const isExamFirst = !isWide && !nextLesson;
   const aside = (
     <>
       {isWide && cover}
-      {lessons.length > 0 && <ExamCard course={course} lessonsLeft={unfinished.length} />}
+      {!isExamFirst && exam}
       {lessons.length > 0 && <DownloadCourse course={course} />}
     </>
   );
@@ -83,6 +86,7 @@ export function CourseScreen({ course }: { course: Course }): ReactNode {
               <Badge tone="neutral" icon="book-open" label={extent.join(' · ')} />
             </View>
           </View>
+          {isExamFirst && exam}
           <View className="gap-6 md:flex-row md:items-center">
             {!isWide && <View className="md:flex-1">{cover}</View>}
             <ContentText

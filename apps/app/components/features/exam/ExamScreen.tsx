@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBackToCourse } from '@/components/features/course/use-back-to-course';
 import { SimplePage } from '@/components/layout/SimplePage';
 import { Confetti } from '@/components/ui/Confetti';
 import { ContentText } from '@/components/ui/ContentText';
@@ -15,12 +16,21 @@ import { ExamStanding } from './components/ExamStanding';
 export function ExamScreen({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const exam = useExam(course.id, useIsFocused());
+  const toCourse = useBackToCourse(course.slug);
   const { state, attempt } = exam.data ?? {};
 
-  if (attempt) return <ExamPaper key={attempt.attempt_id} courseId={course.id} attempt={attempt} />;
+  if (attempt)
+    return (
+      <ExamPaper
+        key={attempt.attempt_id}
+        courseId={course.id}
+        attempt={attempt}
+        onBack={toCourse}
+      />
+    );
   return (
     <>
-      <SimplePage title={t('exam.title')}>
+      <SimplePage title={t('exam.title')} onBack={toCourse}>
         <ContentText text={course.title} variant="hero" className="text-center" />
         {state ? (
           <ExamStanding course={course} state={state} />

@@ -9,7 +9,6 @@ import { ScrollArea } from '@/components/layout/ScrollArea';
 import { ActionFill } from '@/components/ui/ActionFill';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useGoBack } from '@/src/hooks/use-go-back';
 import { useScrollReset } from '@/src/hooks/use-scroll-reset';
 import { useLocale } from '@/src/i18n/use-locale';
 import { useHasPro } from '@/src/queries/entitlement';
@@ -23,12 +22,12 @@ interface PaywallScreenProps {
   courseSlug: string | undefined;
   /** Set on the way back from the checkout. */
   outcome?: string;
+  onClose: () => void;
 }
 
-export function PaywallScreen({ courseSlug, outcome }: PaywallScreenProps): ReactNode {
+export function PaywallScreen({ courseSlug, outcome, onClose }: PaywallScreenProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
-  const goBack = useGoBack();
   const hasPro = useHasPro();
   const checkout = useCheckout(outcome);
   const course = useWantedCourse(courseSlug, outcome !== undefined);
@@ -45,7 +44,7 @@ export function PaywallScreen({ courseSlug, outcome }: PaywallScreenProps): Reac
               colour="white"
               label={t('common.close')}
               className="absolute end-3 top-3 bg-black/20 web:!outline-white"
-              onPress={goBack}
+              onPress={onClose}
             />
             <View className="mb-2 h-[64px] w-[64px] -rotate-6 items-center justify-center rounded-input bg-white md:h-[80px] md:w-[80px]">
               <Logo size={48} />

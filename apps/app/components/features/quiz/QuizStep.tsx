@@ -1,9 +1,10 @@
 import { examAnswersSchema, type CourseLesson } from '@datacairn/core/api';
+import { QUIZ_PASS_MARK } from '@datacairn/core/progress';
 import { scoreAnswers, type Answers } from '@datacairn/core/quiz';
 import { useState, type ReactNode } from 'react';
 
 import { useDeviceState } from '@/src/storage/use-device-state';
-import { recordQuiz } from '@/src/sync/progress';
+import { recordQuiz, useLessonProgress } from '@/src/sync/progress';
 
 import { QuizForm } from './components/QuizForm';
 import { QuizResult } from './components/QuizResult';
@@ -25,6 +26,9 @@ export function QuizStep({ lesson, onPrevious, onward }: QuizStepProps): ReactNo
     NO_ANSWERS,
   );
   const [submitted, setSubmitted] = useState<Answers>();
+  const [isRetrying, setIsRetrying] = useState(false);
+  const best = useLessonProgress(lesson.id)?.quiz_best ?? 0;
+  const isUnderWay = isRetrying || Object.keys(draft).length > 0;
 
   function submit(answers: Answers): void {
     const { score, missed } = scoreAnswers(lesson.quiz, answers);
@@ -33,24 +37,29 @@ export function QuizStep({ lesson, onPrevious, onward }: QuizStepProps): ReactNo
     setDraft(NO_ANSWERS);
   }
 
-  if (submitted)
+  function retry(): void {
+    setSubmitted(undefined);
+    setIsRetrying(true);
+  }
+
+  if (!isLoaded) return null;
+  if (submitted || (best >= QUIZ_PASS_MARK && !isUnderWay))
     return (
       <QuizResult
         lesson={lesson}
+        score={submitted ? scoreAnswers(lesson.quiz, submitted).score : best}
         answers={submitted}
         onward={onward}
-        onRetry={() => setSubmitted(undefined)}
+        onRetry={retry}
       />
     );
   return (
-    isLoaded && (
-      <QuizForm
-        questions={lesson.quiz}
-        draft={draft}
-        onDraft={setDraft}
-        onSubmit={submit}
-        onLeave={onPrevious}
-      />
-    )
+    <QuizForm
+      questions={lesson.quiz}
+      draft={draft}
+      onDraft={setDraft}
+      onSubmit={submit}
+      onLeave={onPrevious}
+    />
   );
 }

@@ -23,13 +23,13 @@ import { Countdown, TimeNotice } from './Countdown';
 import { QuestionMap } from './QuestionMap';
 import { SubmitDialog } from './SubmitDialog';
 
-export function ExamPaper({
-  courseId,
-  attempt,
-}: {
+interface ExamPaperProps {
   courseId: string;
   attempt: ExamAttempt;
-}): ReactNode {
+  onBack: () => void;
+}
+
+export function ExamPaper({ courseId, attempt, onBack }: ExamPaperProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { attempt_id: attemptId, ends_at: endsAt, questions } = attempt;
@@ -62,7 +62,9 @@ export function ExamPaper({
 
   return (
     <Screen>
-      <Header title={t('exam.title')}>{!isWide && <Countdown endsAt={endsAt} />}</Header>
+      <Header title={t('exam.title')} onBack={onBack}>
+        {!isWide && <Countdown endsAt={endsAt} />}
+      </Header>
       <ScrollArea ref={scrollView}>
         <SplitView aside={overview} asideWidth={280}>
           <TimeNotice endsAt={endsAt} />

@@ -32,7 +32,7 @@ function Solution({ session }: HelpProps): ReactNode {
   }
 
   return (
-    <View className="gap-3">
+    <View className="gap-3" onLayout={session.onNewestHelpLayout}>
       <Text variant="eyebrow" heading={3} className="text-ink-muted">
         {t('lab.solution')}
       </Text>
@@ -72,7 +72,7 @@ export function NextHelp({ session }: HelpProps): ReactNode {
       onPress={() => {
         const opened = isHint ? { hintsOpen: attempt.hintsOpen + 1 } : { solutionOpen: true };
         session.setAttempt({ ...attempt, ...opened });
-        session.show('task');
+        session.showHelp();
       }}
     />
   );
@@ -85,12 +85,23 @@ export function LabHelp({ session }: HelpProps): ReactNode {
   const [isComparing, setIsComparing] = useState(false);
   const showsSolution = attempt.solutionOpen || isComparing;
 
+  function compare(): void {
+    setIsComparing(true);
+    session.showHelp();
+  }
+
+  // No view around them, so that each reports its place within the task.
   return (
-    <View className="gap-3">
+    <>
       {lab.hints.slice(0, attempt.hintsOpen).map((hint, index) => (
         <Notice
           key={index}
           role="note"
+          onLayout={
+            index + 1 === attempt.hintsOpen && !showsSolution
+              ? session.onNewestHelpLayout
+              : undefined
+          }
           icon="help-circle"
           title={t('lab.hint', { number: index + 1, total: lab.hints.length })}
         >
@@ -100,14 +111,12 @@ export function LabHelp({ session }: HelpProps): ReactNode {
       {showsSolution && <Solution session={session} />}
       {isPassed ? (
         <View className="flex-row flex-wrap gap-2">
-          {!showsSolution && (
-            <HelpButton icon="eye" label={t('lab.compare')} onPress={() => setIsComparing(true)} />
-          )}
+          {!showsSolution && <HelpButton icon="eye" label={t('lab.compare')} onPress={compare} />}
           <PlaygroundLink session={session} />
         </View>
       ) : (
         <NextHelp session={session} />
       )}
-    </View>
+    </>
   );
 }

@@ -32,7 +32,8 @@ export function LabLayout(work: LabWork): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const editor = useRef<EditorHandle>(null);
-  const session = useLab(work, editor);
+  const taskPane = useRef<ScrollView>(null);
+  const session = useLab(work, editor, taskPane);
   const [height, setHeight] = useState(0);
   // Very large text leaves the panes no height, so they then keep some and scroll as a whole.
   const scrolls = isTextLarge();
@@ -50,6 +51,7 @@ export function LabLayout(work: LabWork): ReactNode {
           {isWide && (
             <View className="w-2/5">
               <ScrollPane
+                ref={taskPane}
                 label={t('lab.pane.task')}
                 contentContainerClassName="gap-8 pb-6 pe-2 pt-2"
               >
@@ -69,7 +71,11 @@ export function LabLayout(work: LabWork): ReactNode {
             )}
             <EngineNotice runner={session.runner} />
             {pane === 'task' && (
-              <ScrollPane label={t('lab.pane.task')} contentContainerClassName="py-2">
+              <ScrollPane
+                ref={taskPane}
+                label={t('lab.pane.task')}
+                contentContainerClassName="py-2"
+              >
                 <Task session={session} />
               </ScrollPane>
             )}

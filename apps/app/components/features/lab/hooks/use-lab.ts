@@ -1,5 +1,6 @@
 import { expectedOf } from '@datacairn/core/content';
-import { useCallback, useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
 import { useRunner, type Runner, type RunReport } from '@/components/workbench/use-runner';
@@ -18,18 +19,26 @@ export interface LabSession extends LabWork {
   /** The one pane that a phone shows. */
   pane: Pane;
   show: (pane: Pane) => void;
+  /** Turns to a hint or solution that is being opened, and scrolls to it once it is laid out. */
+  showHelp: () => void;
+  onNewestHelpLayout: (event: LayoutChangeEvent) => void;
   run: (code: string) => void;
   check: (code: string) => void;
   insert: (name: string) => void;
 }
 
-export function useLab(work: LabWork, editor: RefObject<EditorHandle | null>): LabSession {
+export function useLab(
+  work: LabWork,
+  editor: RefObject<EditorHandle | null>,
+  taskPane: RefObject<ScrollView | null>,
+): LabSession {
   const { lab, attempt } = work;
   const isWide = useIsWide();
   const runner = useRunner(lab.language, work.dataset);
   const [pane, setPane] = useState<Pane>('task');
   const [checked, setChecked] = useState<RunReport>();
   const [passedNow, setPassedNow] = useState(false);
+  const isHelpUnseen = useRef(false);
 
   // Effects, so that a hint opened while a Check was running still counts.
   const countFailure = useEffectEvent(() =>
@@ -46,6 +55,17 @@ export function useLab(work: LabWork, editor: RefObject<EditorHandle | null>): L
   function show(next: Pane): void {
     if (!isWide && next !== 'code') editor.current?.leave?.();
     setPane(next);
+  }
+
+  function showHelp(): void {
+    isHelpUnseen.current = true;
+    show('task');
+  }
+
+  function onNewestHelpLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (isHelpUnseen.current)
+      taskPane.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    isHelpUnseen.current = false;
   }
 
   function run(code: string): void {
@@ -72,5 +92,16 @@ export function useLab(work: LabWork, editor: RefObject<EditorHandle | null>): L
   );
 
   const isPassed = passedNow || work.passedBefore;
-  return { ...work, runner, isPassed, pane, show, run, check: (code) => void check(code), insert };
+  return {
+    ...work,
+    runner,
+    isPassed,
+    pane,
+    show,
+    showHelp,
+    onNewestHelpLayout,
+    run,
+    check: (code) => void check(code),
+    insert,
+  };
 }

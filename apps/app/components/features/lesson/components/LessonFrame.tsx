@@ -3,6 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBackToCourse } from '@/components/features/course/use-back-to-course';
 import { LabStep } from '@/components/features/lab/LabStep';
 import { QuizStep } from '@/components/features/quiz/QuizStep';
 import type { Onward } from '@/components/features/quiz/types';
@@ -28,6 +29,7 @@ export function LessonFrame({ course, lesson, steps, current }: LessonFrameProps
   const { t } = useTranslation();
   const navigation = useNavigation<RouteProps<'Lesson'>['navigation']>();
   const isFocused = useIsFocused();
+  const toCourse = useBackToCourse(course.slug);
   const ahead = steps.slice(steps.indexOf(current));
   const comingLab = ahead.find((step) => step.kind === 'lab')?.lab;
   const lessonIndex = course.lessons.indexOf(lesson);
@@ -46,14 +48,6 @@ export function LessonFrame({ course, lesson, steps, current }: LessonFrameProps
       { course: course.slug, lesson: slug, step: step?.name },
       { pop: true },
     );
-  }
-
-  function toCourse(): void {
-    // Where the course is not on the stack, it takes the place of the first step opened.
-    const { routes, index } = navigation.getState();
-    const firstStep = routes.findLastIndex(({ name }) => name !== 'Lesson') + 1;
-    if (index > firstStep) navigation.pop(index - firstStep);
-    navigation.popTo('Course', { course: course.slug });
   }
 
   function afterQuiz(): Onward {

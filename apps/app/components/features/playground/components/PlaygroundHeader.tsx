@@ -1,4 +1,5 @@
 import { labLanguageSchema } from '@datacairn/core/check';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,6 +24,9 @@ const SHELVES = [
 export function PlaygroundHeader({ desk }: { desk: DeskState }): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const stack = useNavigation().getParent();
+  // Opened over a lesson or a review. Asked again on each focus, since the stack may have changed.
+  const canReturn = useIsFocused() && stack !== undefined && stack.canGoBack();
   const [openShelf, setOpenShelf] = useState<(typeof SHELVES)[number]['shelf']>();
 
   function open(work: Work): void {
@@ -45,7 +49,10 @@ export function PlaygroundHeader({ desk }: { desk: DeskState }): ReactNode {
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="hero" heading={1} className="shrink grow">
+        {canReturn && (
+          <IconButton icon="arrow-left" label={t('common.back')} onPress={() => stack.goBack()} />
+        )}
+        <Text variant={canReturn ? 'card' : 'hero'} heading={1} className="shrink grow">
           {t('playground.title')}
         </Text>
         {isWide && languages}

@@ -1,6 +1,6 @@
 import type { CourseLesson } from '@datacairn/core/api';
 import { QUIZ_PASS_MARK } from '@datacairn/core/progress';
-import { scoreAnswers, type Answers } from '@datacairn/core/quiz';
+import type { Answers } from '@datacairn/core/quiz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,16 +18,23 @@ import type { Onward } from '../types';
 
 interface QuizResultProps {
   lesson: CourseLesson;
-  answers: Answers;
+  score: number;
+  /** Absent for a quiz that was passed on an earlier visit. */
+  answers: Answers | undefined;
   onward: Onward;
   onRetry: () => void;
 }
 
-export function QuizResult({ lesson, answers, onward, onRetry }: QuizResultProps): ReactNode {
+export function QuizResult({
+  lesson,
+  score,
+  answers,
+  onward,
+  onRetry,
+}: QuizResultProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isLessonDone = useLessonProgress(lesson.id)?.status === 'done';
-  const { score } = scoreAnswers(lesson.quiz, answers);
   const isPassed = score >= QUIZ_PASS_MARK;
   const passedAs = isLessonDone ? 'done' : 'labsLeft';
   const verdict = isPassed ? passedAs : 'failed';
@@ -41,18 +48,19 @@ export function QuizResult({ lesson, answers, onward, onRetry }: QuizResultProps
           title={t(`quiz.title.${verdict}`)}
           message={t(`quiz.message.${verdict}`, { mark: format.percent(QUIZ_PASS_MARK) })}
         />
-        {lesson.quiz.map((question, index) => (
-          <View key={question.id} className="gap-3">
-            <Text variant="eyebrow" heading={2} className="text-ink-muted">
-              {t('question.counter', { number: index + 1, total: lesson.quiz.length })}
-            </Text>
-            <QuestionView
-              question={question}
-              chosen={answers[question.id] ?? []}
-              review={question}
-            />
-          </View>
-        ))}
+        {answers &&
+          lesson.quiz.map((question, index) => (
+            <View key={question.id} className="gap-3">
+              <Text variant="eyebrow" heading={2} className="text-ink-muted">
+                {t('question.counter', { number: index + 1, total: lesson.quiz.length })}
+              </Text>
+              <QuestionView
+                question={question}
+                chosen={answers[question.id] ?? []}
+                review={question}
+              />
+            </View>
+          ))}
       </ScrollArea>
       <PagerBar
         width="text"
@@ -60,7 +68,7 @@ export function QuizResult({ lesson, answers, onward, onRetry }: QuizResultProps
         onPrevious={isPassed ? onRetry : undefined}
         next={isPassed ? onward : { label: t('quiz.retry'), icon: 'rotate-ccw', onPress: onRetry }}
       />
-      {verdict === 'done' && <Confetti />}
+      {answers && verdict === 'done' && <Confetti />}
     </>
   );
 }
