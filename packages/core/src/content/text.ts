@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { LOCALES, type LocalisedText } from '../locale';
 
-export const localisedTextSchema: z.ZodType<LocalisedText, LocalisedText> = z
-  .object({ en: z.string() })
-  .and(z.partialRecord(z.enum(LOCALES), z.string()));
+const translations = Object.fromEntries(LOCALES.map((locale) => [locale, z.string().optional()]));
+
+export const localisedTextSchema: z.ZodType<LocalisedText, LocalisedText> = z.object({
+  ...translations,
+  en: z.string(),
+});
