@@ -1,5 +1,13 @@
 import { expectedOf } from '@datacairn/core/content';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
@@ -48,7 +56,8 @@ export function useLab(
   useEffect(() => {
     if (checked?.verdict && isFailedCheck(checked.verdict)) countFailure();
   }, [checked]);
-  useEffect(() => {
+  // Before "Correct" is painted, or closing the app on seeing it could lose the pass.
+  useLayoutEffect(() => {
     if (passedNow) recordPass();
   }, [passedNow]);
 
