@@ -1,6 +1,6 @@
-import type { CompareRules, DataVariant, RunOutcome } from '@datacairn/core/check';
+import type { CompareRules, RunOutcome } from '@datacairn/core/check';
 import type { Dataset, LabEngine } from '@datacairn/lab';
-import { findUnfairness } from '../fairness';
+import { findUnfairness, type LabSolution } from '../fairness';
 import type { Code, ContentSource, LessonSource } from '../source/types';
 
 export const SLOW_SOLUTION_MS = 1000;
@@ -41,30 +41,53 @@ export function trialsOf({ courses, metrics, playground }: ContentSource): Trial
   ];
 }
 
-export async function runTrial(
+type DataResult = Pick<TrialResult, 'data' | 'milliseconds'>;
+
+async function timeOnData(
+  engine: LabEngine,
+  request: LabSolution,
+  { rules }: Trial,
+): Promise<DataResult> {
+  const timedRun = async (): Promise<DataResult> => {
+    const start = performance.now();
+    const data = await engine.run({ ...request, variant: 'data' });
+    return { data, milliseconds: performance.now() - start };
+  };
+  const first = await timedRun();
+  // A first run may also have paid for loading a table.
+  const looksSlow = rules && first.data.kind === 'table' && first.milliseconds > SLOW_SOLUTION_MS;
+  return looksSlow ? timedRun() : first;
+}
+
+async function finishTrial(
+  engine: LabEngine,
+  request: LabSolution,
+  { alsoOnTwin, rules }: Trial,
+  first: DataResult,
+): Promise<TrialResult> {
+  if (!alsoOnTwin || first.data.kind !== 'table') return first;
+  const twin = await engine.run({ ...request, variant: 'twin' });
+  if (!rules || twin.kind !== 'table') return { ...first, twin };
+  const expected = { ...first.data.table, ...rules, twin: twin.table };
+  return { ...first, twin, unfairness: await findUnfairness(engine, request, expected) };
+}
+
+/** The trials move in step from data to twin to each row order, since changing rows is slow. */
+export async function runInStep(
   engine: LabEngine,
   dataset: Dataset,
-  { code, alsoOnTwin, rules }: Trial,
-): Promise<TrialResult> {
-  const request = { language: code.language, dataset, code: code.text };
-  const timedRun = async (variant: DataVariant): Promise<[RunOutcome, number]> => {
-    const start = performance.now();
-    return [await engine.run({ ...request, variant }), performance.now() - start];
-  };
-
-  await engine.prepare(code.language, dataset);
-  const [data, firstTime] = await timedRun('data');
-  // A first run may also have paid for loading a table.
-  const looksSlow = rules && data.kind === 'table' && firstTime > SLOW_SOLUTION_MS;
-  const milliseconds = looksSlow ? (await timedRun('data'))[1] : firstTime;
-  if (!alsoOnTwin || data.kind !== 'table') return { data, milliseconds };
-
-  const [twin] = await timedRun('twin');
-  if (!rules || twin.kind !== 'table') return { data, twin, milliseconds };
-  const unfairness = await findUnfairness(engine, request, {
-    ...data.table,
-    ...rules,
-    twin: twin.table,
-  });
-  return { data, twin, unfairness, milliseconds };
+  trials: readonly Trial[],
+): Promise<(readonly [Trial, TrialResult])[]> {
+  const begun: { trial: Trial; request: LabSolution; first: DataResult }[] = [];
+  for (const trial of trials) {
+    const request = { language: trial.code.language, dataset, code: trial.code.text };
+    await engine.prepare(request.language, dataset);
+    begun.push({ trial, request, first: await timeOnData(engine, request, trial) });
+  }
+  return Promise.all(
+    begun.map(
+      async ({ trial, request, first }) =>
+        [trial, await finishTrial(engine, request, trial, first)] as const,
+    ),
+  );
 }

@@ -35,11 +35,13 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
   } = interpreter.pyodide.pyimport('_harness') as Harness;
   const restoreFiles = saveFiles(interpreter.pyodide.FS);
   const heap = new HeapCopy(interpreter);
-  let unloaded: readonly ArrowTable[] = [];
+  let dataset: readonly ArrowTable[] = [];
+  const loaded = new Set<string>();
 
   function load(tables: readonly ArrowTable[]): void {
     heap.keep(dropTables);
-    unloaded = tables;
+    loaded.clear();
+    dataset = tables;
   }
 
   function warmUp(): void {
@@ -47,21 +49,25 @@ export async function startPython(files: RuntimeFiles): Promise<Runtime> {
     heap.reset();
   }
 
-  function loadTablesFor(code: string): void {
-    const wanted = tablesNamedIn(code, unloaded);
-    for (const { name, data, twin } of wanted) {
-      heap.keep(() => addTable(name, readColumns(data), readColumns(twin)));
-    }
-    unloaded = unloaded.filter((table) => !wanted.includes(table));
+  function loadTable({ name, data, twin }: ArrowTable): void {
+    if (!loaded.has(name)) heap.keep(() => addTable(name, readColumns(data), readColumns(twin)));
+    loaded.add(name);
   }
 
   function run({ code, variant, rowOrder }: CodeRun, control: RunControl): RunOutcome {
-    loadTablesFor(code);
+    const tables = tablesNamedIn(code, dataset);
+    tables.forEach(loadTable);
     heap.reset();
     control.startClock();
     const interrupted = interruptOnce(interpreter.pyodide, control.isOverdue);
     const outcome = execute(
-      JSON.stringify({ code, variant, rowOrder, limits: LAB_LIMITS }),
+      JSON.stringify({
+        code,
+        variant,
+        rowOrder,
+        used: tables.map(({ name }) => name),
+        limits: LAB_LIMITS,
+      }),
       control,
     );
     return interrupted() ? { kind: 'timeout', printed: outcome.printed } : outcome;

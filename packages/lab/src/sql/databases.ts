@@ -2,7 +2,7 @@ import { DuckDBAccessMode, type DuckDBBindings } from '@duckdb/duckdb-wasm/block
 
 import type { CodeRun, RowOrder } from '../engine/types';
 import type { ArrowTable } from '../worker/runtime';
-import { openDatabase, quoteName } from './duckdb';
+import { connect, openDatabase, quoteName } from './duckdb';
 
 type Rows = Pick<CodeRun, 'variant' | 'rowOrder'>;
 
@@ -40,42 +40,35 @@ const LOCK = `
 export class Databases {
   private tables: readonly ArrowTable[] = [];
   private readonly files = new Set<string>();
-  /** The open database, while nothing has run in it. */
-  private unused?: { path: string; connection: number };
+  /** The file that is open for reading. Opening takes longer than most queries. */
+  private openPath?: string;
 
   constructor(private readonly bindings: DuckDBBindings) {}
 
   setTables(tables: readonly ArrowTable[]): void {
-    this.closeUnused();
+    this.distrust();
     this.dropFiles();
     this.tables = tables;
   }
 
-  /** Opens afresh every time, since even a SELECT can change state, as `enable_logging()` does. */
-  openReadOnly(rows: Rows): number {
-    const { unused } = this;
-    if (unused?.path === pathOf(rows)) {
-      this.unused = undefined;
-      return unused.connection;
-    }
-    this.closeUnused();
+  /** A new connection to these rows, read-only and locked, for the caller to end. */
+  connectTo(rows: Rows): number {
+    if (this.openPath === pathOf(rows)) return connect(this.bindings);
+    this.distrust();
+    const path = this.fileOf(rows);
     const connection = openDatabase(this.bindings, {
-      path: this.fileOf(rows),
+      path,
       accessMode: DuckDBAccessMode.READ_ONLY,
       query: { queryPollingInterval: POLLING_INTERVAL_MS },
     });
     this.bindings.runQuery(connection, LOCK);
+    this.openPath = path;
     return connection;
   }
 
-  /** Spares the next run on these rows the wait for opening. */
-  openAhead(rows: Rows): void {
-    this.unused = { path: pathOf(rows), connection: this.openReadOnly(rows) };
-  }
-
-  private closeUnused(): void {
-    if (this.unused) this.bindings.disconnect(this.unused.connection);
-    this.unused = undefined;
+  /** Makes the next connection open its database afresh. */
+  distrust(): void {
+    this.openPath = undefined;
   }
 
   private fileOf(rows: Rows): string {

@@ -65,10 +65,14 @@ function instantiate(
   });
 }
 
+export function connect(bindings: DuckDBBindings): number {
+  return bindings.connect().useUnsafe((_, id) => id);
+}
+
 /** Opens a database in place of the last one, and returns a connection for the caller to end. */
 export function openDatabase(bindings: DuckDBBindings, config: DuckDBConfig): number {
   bindings.open(config);
-  const connection = bindings.connect().useUnsafe((_, id) => id);
+  const connection = connect(bindings);
   bindings.runQuery(connection, NO_EXTENSIONS);
   return connection;
 }

@@ -24,6 +24,11 @@ export function intentOf(words: readonly string[]): Intent {
   return WRITING_VERBS.has(verb) ? 'write' : 'unknown';
 }
 
+/** A SELECT can turn logging on, by name or from the text that `query()` runs. */
+export function mayChangeState(code: string): boolean {
+  return /logging|\bquery\b/i.test(code);
+}
+
 /** `SELECT … INTO t` and `WITH x AS (DELETE …)`, but not `UNPIVOT … INTO NAME`. */
 function hasNestedWrite(words: readonly string[]): boolean {
   return words.some((word, index) => {

@@ -1,11 +1,11 @@
-import type { RunFailure, RunOutcome } from '@datacairn/core/check';
+import type { DataVariant, RunFailure, RunOutcome } from '@datacairn/core/check';
 
 import type { CodeRun } from '../engine/types';
 import type { ArrowTable, RunControl, Runtime } from '../worker/runtime';
 import { Databases } from './databases';
 import type { DuckDb } from './duckdb';
 import { describeError, isReported } from './errors';
-import { intentOf } from './guard';
+import { intentOf, mayChangeState } from './guard';
 import { IdleWork } from './idle-work';
 import { runQuery, type Session } from './query';
 import { rehearsalQueries } from './rehearsal';
@@ -19,7 +19,8 @@ const READ_ONLY: RunFailure = { kind: 'refused', reason: 'read_only' };
 export function createSqlRuntime({ bindings, memoryBytes, wasDeniedMemory }: DuckDb): Runtime {
   const databases = new Databases(bindings);
   const idle = new IdleWork();
-  const openAhead = (): void => databases.openAhead({ variant: 'data' });
+  const openAhead = (variant: DataVariant) => (): void =>
+    bindings.disconnect(databases.connectTo({ variant }));
   let tableNames: string[] = [];
 
   function load(tables: readonly ArrowTable[]): void {
@@ -29,20 +30,19 @@ export function createSqlRuntime({ bindings, memoryBytes, wasDeniedMemory }: Duc
   }
 
   function rehearse(query: string): void {
-    const connection = databases.openReadOnly({ variant: 'data' });
+    const connection = databases.connectTo({ variant: 'data' });
     bindings.runQuery(connection, query);
     bindings.disconnect(connection);
   }
 
   function warmUp(): void {
-    const writeTwin = (): void => databases.openAhead({ variant: 'twin' });
     const rehearsals = rehearsalQueries(tableNames).map((query) => () => rehearse(query));
-    idle.plan([writeTwin, ...rehearsals, openAhead]);
+    idle.plan([openAhead('twin'), ...rehearsals]);
   }
 
   async function run({ code, ...rows }: CodeRun, control: RunControl): Promise<RunOutcome> {
     idle.cancel();
-    const connection = databases.openReadOnly(rows);
+    const connection = databases.connectTo(rows);
     const memoryBefore = memoryBytes();
     control.startClock();
     let outcome: RunOutcome;
@@ -60,8 +60,10 @@ export function createSqlRuntime({ bindings, memoryBytes, wasDeniedMemory }: Duc
       outcome = describeError(error.message);
     }
     bindings.disconnect(connection);
+    // An internal error invalidates the whole database.
+    if (outcome.kind !== 'table' || mayChangeState(code)) databases.distrust();
     if (wasDeniedMemory() || memoryBytes() - memoryBefore > GREEDY_RUN_BYTES) control.retire();
-    else idle.plan([openAhead]);
+    else idle.plan([openAhead('data')]);
     return outcome;
   }
 

@@ -78,11 +78,38 @@ describe('the guard', () => {
     expect(await run(code)).toEqual({ kind: 'no_result' });
   });
 
-  it('keeps no state that a SELECT changed', async () => {
-    const setting = `SELECT current_setting('enable_logging')`;
-    const before = grid(await run(setting));
-    await run('FROM enable_logging()');
-    expect(grid(await run(setting))).toEqual(before);
+  const state = async () =>
+    grid(
+      await run(`SELECT name, value FROM duckdb_settings()
+        UNION ALL SELECT 'log lines', count(*) FROM duckdb_logs()
+        UNION ALL SELECT 'types', count(*) FROM duckdb_types()`),
+    );
+
+  it.each([
+    'FROM system.main."Enable_Logging"()',
+    'FROM U&"enable_l\\006fgging"()',
+    `FROM "QUERY"('FROM enable_log' || 'ging()')`,
+    `FROM query_table('enable_log' || 'ging()')`,
+    `FROM query_table(['goods', 'enable_log' || 'ging()'], true)`,
+    'PIVOT goods ON name USING sum(price)',
+  ])('keeps no state from %s', async (code) => {
+    const before = await state();
+    await run(code);
+    expect(await state()).toEqual(before);
+  });
+
+  it("keeps no state from any of DuckDB's table functions", async () => {
+    const before = await state();
+    const functions = `SELECT DISTINCT function_name FROM duckdb_functions() WHERE function_type = 'table'`;
+    for (const [name] of grid(await run(functions))) {
+      await run(`FROM ${name}() LIMIT 1`);
+      expect(await state(), String(name)).toEqual(before);
+    }
+  });
+
+  it('keeps no seed', async () => {
+    const afterSeeding = () => run('SELECT setseed(0.5)').then(() => run('SELECT random()'));
+    expect(grid(await afterSeeding())).not.toEqual(grid(await afterSeeding()));
   });
 
   it("reads no file, not even the twin's", async () => {

@@ -20,7 +20,7 @@ from .tables import tables_for
 def run(request_json: str) -> str:
     request = loads(request_json)
     limits: Limits = request["limits"]
-    tables = tables_for(request["variant"], request.get("rowOrder"))
+    tables = tables_for(request["variant"], request.get("rowOrder"), request["used"])
 
     main = sys.modules["__main__"] = ModuleType("__main__")
     vars(main).update(tables, pd=pd, np=np)

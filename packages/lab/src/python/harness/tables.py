@@ -29,8 +29,9 @@ def drop_tables() -> None:
     gc.collect()
 
 
-def tables_for(variant: str, order: RowOrder | None) -> dict[str, pd.DataFrame]:
-    return {name: _reordered(name, table[variant], order) for name, table in _tables.items()}
+def tables_for(variant: str, order: RowOrder | None, used: list[str]) -> dict[str, pd.DataFrame]:
+    frames = {name: table[variant] for name, table in _tables.items()}
+    return frames | {name: _reordered(name, frames[name], order) for name in used}
 
 
 def _reordered(name: str, frame: pd.DataFrame, order: RowOrder | None) -> pd.DataFrame:
