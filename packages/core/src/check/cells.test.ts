@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { clipText, formatCell } from './cells';
 import { cellsMatch } from './equality';
 import { findNearMiss } from './near-miss';
-import { cellSchema, decimalCell, floatCell, integerCell, type Cell } from './table';
+import { decimalCell, floatCell, integerCell } from './number-cells';
+import { cellSchema, type Cell } from './table';
 import type { NearMiss } from './verdict';
 
 describe('formatCell', () => {

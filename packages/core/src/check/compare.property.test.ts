@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { compareTables } from './compare';
-import { decimalCell, integerCell, type Cell, type Row } from './table';
+import { decimalCell, integerCell } from './number-cells';
+import type { Cell, Row } from './table';
 
 const SEEDED = { seed: 20250330, numRuns: 300 };
 const FLOAT_TOL = 0.01;

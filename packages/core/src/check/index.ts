@@ -5,6 +5,7 @@ export * from './compare';
 export * from './expected';
 export * from './limits';
 export * from './message';
+export * from './number-cells';
 export * from './outcome';
 export * from './table';
 export type * from './verdict';
