@@ -72,7 +72,8 @@ export function Text({
   return (
     <NativeText
       dir={direction}
-      lang={written}
+      // The page carries the interface's language, and react-native-web parses each `lang` anew.
+      lang={written === locale ? undefined : written}
       role={heading && 'heading'}
       aria-level={heading}
       className={classes(

@@ -1,5 +1,5 @@
 import { clipText, formatCell, type Row } from '@datacairn/core/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -95,7 +95,7 @@ interface GridRowProps {
   rowIndex?: number;
 }
 
-export function GridRow({ row, context, rowIndex }: GridRowProps): ReactNode {
+export const GridRow = memo(function GridRow({ row, context, rowIndex }: GridRowProps): ReactNode {
   const { layout, columns } = context;
   const isHeader = rowIndex === undefined;
   const ground = isHeader ? 'bg-sunken' : 'bg-card';
@@ -125,4 +125,4 @@ export function GridRow({ row, context, rowIndex }: GridRowProps): ReactNode {
       ))}
     </View>
   );
-}
+});

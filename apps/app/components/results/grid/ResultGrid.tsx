@@ -22,6 +22,8 @@ interface ResultGridProps {
 
 /** FlashList would lay the page out anew after every two rows. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
+/** Most results are never scrolled, and rows out of sight would take longer than those in it. */
+const DRAW_DISTANCE = { atRest: 72, scrolling: 500 };
 
 /** The first rows, the last of them giving way to a marked row that lies beyond. */
 function rowsToShow(rowCount: number, marked = 0): number[] {
@@ -37,6 +39,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
   const [page, setPage] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const [isDrawn, setIsDrawn] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [opened, setOpened] = useState<OpenedCell>();
 
   const shown = useMemo(() => rowsToShow(table.rows.length, mark?.rowIndex), [table, mark]);
@@ -89,6 +92,8 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
                 nestedScrollEnabled
                 data={shown}
                 overrideProps={FIRST_DRAW}
+                drawDistance={hasScrolled ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.atRest}
+                onScroll={() => setHasScrolled(true)}
                 onLoad={() => setIsDrawn(true)}
                 renderItem={({ item }) => (
                   <GridRow row={table.rows[item] ?? []} rowIndex={item} context={context} />
