@@ -40,6 +40,12 @@ test.describe('with the service worker', () => {
     await expect(shown(page, 'Quiz passed')).toBeVisible();
     await expect(shown(page, 'Offline. Your work will sync later')).toBeVisible();
 
+    await page.goto('/profile');
+    await button(page, /^Language/).click();
+    await page.getByRole('radio', { name: 'Deutsch' }).click();
+    await button(page, /^Sprache/).click();
+    await page.getByRole('radio', { name: 'English' }).click();
+
     await context.setOffline(false);
     await expect(shown(page, 'Your work is synced')).toBeVisible();
     await progressOnServer(learner).toMatchObject({

@@ -69,3 +69,9 @@ export const LANGUAGE_FILES: Record<Exclude<Locale, 'en'>, LanguageFiles> = {
     dates: async () => (await import('date-fns/locale/ar')).ar,
   },
 };
+
+/** The service worker keeps what this fetches, so that any language can be chosen offline. */
+export async function fetchAllLanguages(): Promise<void> {
+  const files = Object.values(LANGUAGE_FILES).flatMap(({ strings, dates }) => [strings(), dates()]);
+  await Promise.allSettled(files);
+}

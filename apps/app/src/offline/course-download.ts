@@ -1,4 +1,5 @@
 import type { Course } from '@datacairn/core/api';
+import { fetchAllLanguages } from '@/src/i18n/languages';
 import { storeReply } from '@/src/queries/cached-query';
 import { courseQuery } from '@/src/queries/course';
 import { datasetQuery } from '@/src/queries/dataset';
@@ -32,6 +33,7 @@ export async function downloadCourse(course: Course): Promise<void> {
       signal: controller.signal,
       onProgress: (progress) => setDownload(course.id, { state: 'running', controller, progress }),
     });
+    await fetchAllLanguages();
     await refreshSpace();
     setDownload(course.id, undefined);
   } catch (error) {
