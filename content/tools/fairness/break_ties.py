@@ -19,5 +19,5 @@ def _break_ties(backwards: bool) -> None:
         owner.sort_values = settled(owner.sort_values, kind="stable")
         owner.nlargest = settled(owner.nlargest)
         owner.nsmallest = settled(owner.nsmallest)
-    Series.idxmax = settled(Series.idxmax)
-    Series.idxmin = settled(Series.idxmin)
+        owner.idxmax = settled(owner.idxmax)
+        owner.idxmin = settled(owner.idxmin)

@@ -60,8 +60,14 @@ async function findReason(
   table: ResultTable,
   rules: Pick<Expected, 'orderMatters' | 'floatTol'>,
 ): Promise<string | undefined> {
-  const differs = (outcome: RunOutcome): boolean =>
-    outcome.kind !== 'table' || compareTables(outcome.table, table, rules) !== undefined;
+  function differs(outcome: RunOutcome): boolean {
+    if (outcome.kind !== 'table') return true;
+    // Settling ties rewrites `row_number()`, which names a column that has no alias.
+    const columns = outcome.table.columns.map((name, index) =>
+      name.includes('row_number()') ? (table.columns[index] ?? name) : name,
+    );
+    return compareTables({ ...outcome.table, columns }, table, rules) !== undefined;
+  }
 
   if (language === 'sql' && rules.orderMatters && !hasFinalOrderBy(code)) {
     const reversed = { ...table, rows: table.rows.toReversed() };

@@ -5,21 +5,25 @@ interface QueryEnd {
   sortedByAll: boolean;
   /** The position of LIMIT, OFFSET or FETCH. */
   cutAt?: number;
+  /** A UNION or its like, which sorts by its own columns only. */
+  combined?: boolean;
 }
 
 const COMMENT_OR_QUOTED = /--.*|\/\*[^]*?\*\/|'[^']*'|"[^"]*"|(\$\w*\$)[^]*?\1/g;
 const LANDMARK =
-  /[()]|\bORDER\s+BY\b(?<all>\s+ALL\b)?|(?<!\.|\bAS\s+)\b(?<cut>LIMIT|OFFSET|FETCH)\b/gi;
+  /[()]|\bORDER\s+BY\b(?<all>\s+ALL\b)?|(?<!\.|\bAS\s+)\b(?:(?<cut>LIMIT|OFFSET|FETCH)|(?<set>UNION|INTERSECT|EXCEPT))\b/gi;
+const ROW_NUMBER = /\brow_number\(\)\s*(OVER\s*\((?:[^()]|\((?:[^()]|\([^()]*\))*\))*\))/gi;
 
 export function hasFinalOrderBy(sql: string): boolean {
   return queryEnds(skeletonOf(sql)).outer.sorted;
 }
 
 /**
- * Adds the result's columns as last sort keys, and an inner query's first column where that query
- * is cut. Neither changes a result that was determined.
+ * Adds the result's columns as last sort keys, and more where an inner query is cut. Backwards, it
+ * also numbers tied rows from the last. None of this changes a result that was determined.
  */
-export function breakSqlTies(sql: string, columnCount: number, backwards: boolean): string {
+export function breakSqlTies(solution: string, columnCount: number, backwards: boolean): string {
+  const sql = backwards ? numberTiesBackwards(solution) : solution;
   const direction = backwards ? 'DESC NULLS FIRST' : 'ASC NULLS LAST';
   const keys = (count: number): string =>
     Array.from({ length: count }, (_, column) => `${String(column + 1)} ${direction}`).join(', ');
@@ -37,11 +41,26 @@ export function breakSqlTies(sql: string, columnCount: number, backwards: boolea
       `${outer.sorted ? ',' : 'ORDER BY'} ${keys(columnCount)}`,
     );
   }
-  const innerCuts = inner.flatMap((end) =>
-    end.sorted && !end.sortedByAll ? (end.cutAt ?? []) : [],
+  const innerCuts = inner.flatMap(({ cutAt, ...end }) =>
+    cutAt === undefined || end.sortedByAll ? [] : { ...end, cutAt },
   );
-  for (const at of innerCuts.sort((a, b) => b - a)) insert(at, `, ${keys(1)}`);
+  for (const { cutAt, sorted, combined } of innerCuts.sort((a, b) => b.cutAt - a.cutAt)) {
+    const byArrival = combined ? '' : `, row_number() OVER () ${direction}`;
+    insert(cutAt, `${sorted ? ',' : 'ORDER BY'} ${keys(1)}${byArrival}`);
+  }
   return settled;
+}
+
+/** Tied rows take the numbers from their rank up to the count of rows so far. */
+function numberTiesBackwards(sql: string): string {
+  return [...skeletonOf(sql).matchAll(ROW_NUMBER)].reduceRight((text, match) => {
+    const { 0: call, 1: window = '', index } = match;
+    if (!/\bORDER\b/i.test(window) || /\b(ROWS|RANGE)\b/i.test(window)) return text;
+    const end = index + call.length;
+    const over = sql.slice(end - window.length, end);
+    const mirrored = `(rank() ${over} + count(*) ${over} - row_number() ${over})`;
+    return text.slice(0, index) + mirrored + text.slice(end);
+  }, sql);
 }
 
 /** The statement up to its last token, with comments and quoted text blanked in place. */
@@ -59,6 +78,7 @@ function queryEnds(skeleton: string): { outer: QueryEnd; inner: QueryEnd[] } {
     const current = open.at(-1) ?? outer;
     if (text === '(') open.push({ sorted: false, sortedByAll: false });
     else if (text === ')') inner.push(...open.splice(-1));
+    else if (groups?.set) current.combined = true;
     else if (groups?.cut) current.cutAt ??= index;
     else Object.assign(current, { sorted: true, sortedByAll: groups?.all !== undefined });
   }
