@@ -57,14 +57,26 @@ export function plainCharacter(char: string): string {
   return char === '…' ? '...' : char;
 }
 
+/** Picks the reading of a string. Read loosely, every form of its quote can close it. */
+export type ChooseReading = (opener: string, read: (loose: boolean) => QuotedPiece) => QuotedPiece;
+
 /**
  * A string that straight quotes open and close is proper, and typographic quotes in it are data.
- * Any other is read loosely: every form of its quote can close it.
+ * Any other is read loosely, and so are all if only that closes them all, as in `('a’, 'b’)`.
  */
-export function readProperOrLoose(
-  opener: string,
-  read: (loose: boolean) => QuotedPiece,
-): QuotedPiece {
-  const proper = opener === straightQuote(opener) ? read(false) : undefined;
-  return proper?.closed ? proper : read(true);
+export function withBestReading(repair: (choose: ChooseReading) => string): string {
+  const attempt = (allowsProper: boolean): { text: string; closed: boolean } => {
+    const strings: QuotedPiece[] = [];
+    const text = repair((opener, read) => {
+      const proper = allowsProper && opener === straightQuote(opener) ? read(false) : undefined;
+      const chosen = proper?.closed ? proper : read(true);
+      strings.push(chosen);
+      return chosen;
+    });
+    return { text, closed: strings.every(({ closed }) => closed) };
+  };
+  const usual = attempt(true);
+  if (usual.closed) return usual.text;
+  const loose = attempt(false);
+  return loose.closed ? loose.text : usual.text;
 }

@@ -2,9 +2,10 @@ import {
   isApostrophe,
   matchAt,
   plainCharacter,
-  readProperOrLoose,
   straightQuote,
+  withBestReading,
   withoutPadding,
+  type ChooseReading,
   type Piece,
   type Quote,
   type QuotedPiece,
@@ -17,12 +18,17 @@ const ESCAPE = /\\(?:\r\n|[^{])|\{\{/y;
 /** Python has no `--` comment, so the shorter dash is a pasted minus sign. */
 const DASHES: Record<string, string> = { '—': '--', '–': '-' };
 
+const EXPRESSION_OPENER = /(?<=\.(?:query|eval)\(\s*f?)./y;
+
+/** For f-strings' fields, where a second try at every level would take exponential time. */
+const byOpener: ChooseReading = (opener, read) => read(opener !== straightQuote(opener));
+
 export function repairPython(source: string): string {
-  return readCode(source, 0, false).text;
+  return withBestReading((choose) => readCode(source, 0, choose).text);
 }
 
 /** Reads to the end of the source or, in an f-string's field, to the end of its expression. */
-function readCode(source: string, start: number, inField: boolean): Piece {
+function readCode(source: string, start: number, choose: ChooseReading, inField = false): Piece {
   let text = '';
   let depth = 0;
   let at = start;
@@ -31,14 +37,14 @@ function readCode(source: string, start: number, inField: boolean): Piece {
     if (inField && depth <= 0 && ':}'.includes(char)) break;
     if ('([{'.includes(char)) depth += 1;
     if (')]}'.includes(char)) depth -= 1;
-    const piece = readPiece(source, at, inField);
+    const piece = readPiece(source, at, choose);
     text += piece.text;
     at = piece.end;
   }
   return { text, end: at };
 }
 
-function readPiece(source: string, at: number, inField: boolean): Piece {
+function readPiece(source: string, at: number, choose: ChooseReading): Piece {
   const comment = matchAt(COMMENT, source, at);
   if (comment) return { text: comment, end: at + comment.length };
 
@@ -46,9 +52,13 @@ function readPiece(source: string, at: number, inField: boolean): Piece {
   const quote = straightQuote(char);
   if (!quote) return { text: DASHES[char] ?? plainCharacter(char), end: at + 1 };
 
-  const read = (loose: boolean): QuotedPiece => readString(source, at, quote, loose);
-  // A second try at every level of nested f-strings would take exponential time.
-  return inField ? read(char !== quote) : readProperOrLoose(char, read);
+  return choose(char, (loose) => readString(source, at, quote, loose));
+}
+
+/** The text in `.query()` is code too. Escapes and backticks would hide where its strings end. */
+function repairExpression(body: string, quote: Quote): string {
+  if (/[\\`]/.test(body) || body.includes(quote)) return body;
+  return readCode(body, 0, byOpener).text.replaceAll(quote, `\\${quote}`);
 }
 
 function readString(source: string, start: number, quote: Quote, loose: boolean): QuotedPiece {
@@ -65,14 +75,15 @@ function readString(source: string, start: number, quote: Quote, loose: boolean)
   let at = start + mark.length;
   while (at < source.length && (triple || source[at] !== '\n')) {
     if (closes(at)) {
-      const text = mark + withoutPadding(body, source.charAt(start)) + mark;
-      return { text, end: at + mark.length, closed: true };
+      body = withoutPadding(body, source.charAt(start));
+      if (matchAt(EXPRESSION_OPENER, source, start)) body = repairExpression(body, quote);
+      return { text: mark + body + mark, end: at + mark.length, closed: true };
     }
     const literal = matchAt(ESCAPE, source, at) || source.charAt(at);
     body += literal === quote && !triple ? `\\${quote}` : literal;
     at += literal.length;
     if (formatted && literal === '{') {
-      const field = readCode(source, at, true);
+      const field = readCode(source, at, byOpener, true);
       body += field.text;
       at = field.end;
     }

@@ -28,6 +28,10 @@ describe('SQL', () => {
     ['1 — that’s ‘it’\n, ‘a’', "1 -- that’s ‘it’\n, 'a'"],
     ["– don't\n‘a’", "-- don't\n'a'"],
     ["/* it's /* ‘a’ */ ‘b’ */ ‘c’", "/* it's /* ‘a’ */ ‘b’ */ 'c'"],
+    ["a IN ('x’, 'y’)", "a IN ('x', 'y')"],
+    ['n – 1, sum(a)–sum(b), a – o.b, a – b AS c', 'n - 1, sum(a)-sum(b), a - o.b, a - b AS c'],
+    ['FROM t – all rows, for now', 'FROM t -- all rows, for now'],
+    ['a\n– 10 dearest', 'a\n-- 10 dearest'],
     ['a = ‘open', "a = 'open"],
   ])('repairs %s', (typed, meant) => {
     expect(repairCode(typed, 'sql')).toBe(meant);
@@ -49,6 +53,9 @@ describe('Python', () => {
     ['f"{{‘a’}} {row[“b”]}"', 'f"{{‘a’}} {row["b"]}"'],
     ['“#” # it’s “fine”', '"#" # it’s “fine”'],
     ['5—3 – 1', '5--3 - 1'],
+    ["t[t['k’] == 'a’]", "t[t['k'] == 'a']"],
+    ['t.query(“k\u00a0== ‘a’”)', `t.query("k == 'a'")`],
+    ['t.eval(\n  "k == “a”")', 't.eval(\n  "k == \\"a\\"")'],
     ['a[…, 0]', 'a[..., 0]'],
   ])('repairs %s', (typed, meant) => {
     expect(repairCode(typed, 'python')).toBe(meant);
@@ -97,6 +104,7 @@ describe('valid code is never altered', () => {
         (content) => `a = f"${escaped(content).replace(/[{}]/g, '$&$&')}{a:’>4}"`,
         (content) => `a = f"{len("${escaped(content)}")}"`,
         (content) => `a = 1 if"{${escaped(content)}" else 2`,
+        (content) => `t.query("k == '${content.replace(/['"\\]/g, '')}'")`,
         (content) => `#${content}`,
       ],
       '\n',

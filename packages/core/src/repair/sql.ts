@@ -3,30 +3,37 @@ import {
   isQuoteInsideWord,
   matchAt,
   plainCharacter,
-  readProperOrLoose,
   straightQuote,
+  withBestReading,
   withoutPadding,
+  type ChooseReading,
   type Piece,
   type Quote,
   type QuotedPiece,
 } from './punctuation';
 
 const LINE_COMMENT = /(?:--|[—–])[^\r\n]*/y;
+/** The shorter dash between two values. Before prose, it opens a comment like the longer one. */
+const PASTED_MINUS =
+  /–(?<=[\w)] *.) *(?:[\d(]|\w+[_.]|\w+ *(?:[()*/+<>=]|,\s*$|\b(?:AS|FROM)\b))/my;
 const DOLLAR_STRING = /(\$(?:[\p{L}_][\p{L}\p{N}_]*)?\$)[^]*?\1/uy;
 const ESCAPE_STRING = /[eE]'(?:[^'\\]|\\[^]|'')*'/y;
 const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;
 
 export function repairSql(source: string): string {
-  let text = '';
-  for (let at = 0; at < source.length;) {
-    const piece = readPiece(source, at);
-    text += piece.text;
-    at = piece.end;
-  }
-  return text;
+  return withBestReading((choose) => {
+    let text = '';
+    for (let at = 0; at < source.length;) {
+      const piece = readPiece(source, at, choose);
+      text += piece.text;
+      at = piece.end;
+    }
+    return text;
+  });
 }
 
-function readPiece(source: string, at: number): Piece {
+function readPiece(source: string, at: number, choose: ChooseReading): Piece {
+  if (matchAt(PASTED_MINUS, source, at)) return { text: '-', end: at + 1 };
   const comment = matchAt(LINE_COMMENT, source, at);
   if (comment) return { text: comment.replace(/^[—–]/, '--'), end: at + comment.length };
 
@@ -43,7 +50,7 @@ function readPiece(source: string, at: number): Piece {
   if (!quote || (char === '’' && isQuoteInsideWord(source, at))) {
     return { text: plainCharacter(char), end: at + 1 };
   }
-  return readProperOrLoose(char, (loose) => readQuoted(source, at, quote, loose));
+  return choose(char, (loose) => readQuoted(source, at, quote, loose));
 }
 
 /** Block comments nest, so no pattern can match one. */
