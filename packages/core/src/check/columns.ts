@@ -26,7 +26,8 @@ export function nameUnnamedColumn(table: ResultTable, wanted: string[]): ResultT
   if (!table.unnamed) return table;
   const named = table.columns.slice(0, -1);
   const name = columnsNotIn(wanted, named).at(-1)?.column;
-  return name === undefined ? table : { columns: [...named, name], rows: table.rows };
+  const { rows, labels } = table;
+  return name === undefined ? table : { columns: [...named, name], rows, labels };
 }
 
 export function compareColumns(actual: string[], expected: string[]): Mismatch | undefined {

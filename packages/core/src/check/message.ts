@@ -1,6 +1,6 @@
 import { cellType, clipText, formatCell, type CellType } from './cells';
 import { LAB_LIMITS } from './limits';
-import type { LabLanguage, RunFailure } from './outcome';
+import type { LabLanguage, NoData, RunFailure } from './outcome';
 import type { Cell } from './table';
 import type { Mismatch, NearMiss, Verdict } from './verdict';
 
@@ -10,10 +10,12 @@ export type VerdictKey =
   | `check.verdict.${SingleSentence}`
   | `check.refused.${Extract<RunFailure, { kind: 'refused' }>['reason']}`
   | `check.noResult.${LabLanguage}`
+  | `check.noData.${NoData}`
   | `check.standIn.${LabLanguage}`
   | `check.nearMiss.${Exclude<NearMiss, 'type'>}`
   | `check.wrongType.${Exclude<CellType, 'missing'>}`
   | 'check.errorOnLine'
+  | 'check.semicolon'
   | 'check.endlessLoop';
 
 export interface VerdictSentence {
@@ -51,7 +53,9 @@ export function verdictSentences(
   const name: MarkCode = (column) => markCode(clipText(column, SHOWN_CHARS));
   switch (verdict.kind) {
     case 'refused':
-      return [{ key: `check.refused.${verdict.reason}` }];
+      return verdict.reason === 'one_statement'
+        ? [{ key: 'check.refused.one_statement' }, { key: 'check.semicolon' }]
+        : [{ key: 'check.refused.read_only' }];
     case 'error':
       return verdict.line === undefined
         ? [{ key: 'check.verdict.error' }]
@@ -63,7 +67,9 @@ export function verdictSentences(
     case 'too_many_rows':
       return [{ key: 'check.verdict.too_many_rows', params: { limit: LAB_LIMITS.maxRows } }];
     case 'no_result':
-      return [{ key: `check.noResult.${language}` }];
+      return [
+        { key: verdict.holds ? `check.noData.${verdict.holds}` : `check.noResult.${language}` },
+      ];
     case 'missing_column': {
       const column = name(verdict.column);
       const missing: VerdictSentence = { key: 'check.verdict.missing_column', params: { column } };

@@ -5,6 +5,8 @@ import type { ResultTable } from './table';
 export const labLanguageSchema = z.enum(['sql', 'python']);
 export type LabLanguage = z.infer<typeof labLanguageSchema>;
 
+export type NoData = 'none' | 'uncalled' | 'grouped';
+
 /** Every way in which a run ends without a table. */
 export type RunFailure =
   | { kind: 'refused'; reason: 'read_only' | 'one_statement' }
@@ -15,7 +17,8 @@ export type RunFailure =
   | { kind: 'out_of_memory' }
   | { kind: 'too_many_rows' }
   | { kind: 'too_large' }
-  | { kind: 'no_result' }
+  /** `holds` is what a Python result is instead of data. */
+  | { kind: 'no_result'; holds?: NoData }
   /** The engine died or did not start, for no cause that the learner's code shows. */
   | { kind: 'crashed' };
 

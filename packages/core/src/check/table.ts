@@ -27,5 +27,7 @@ export const resultTableSchema = z.object({
   rows: z.array(z.array(cellSchema)),
   /** The last column is a Python scalar or unnamed Series, and takes the expected column's name. */
   unnamed: z.boolean().optional(),
+  /** An unnamed pandas index that says what rows are, as `describe()` has. Shown, never compared. */
+  labels: z.array(z.string()).optional(),
 });
 export type ResultTable = z.infer<typeof resultTableSchema>;

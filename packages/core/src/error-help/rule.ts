@@ -2,6 +2,7 @@ export type ErrorTopic =
   | 'aggregateInWhere'
   | 'ambiguousColumn'
   | 'assignmentAsTest'
+  | 'backticks'
   | 'doubleQuotedText'
   | 'exit'
   | 'indentation'

@@ -10,6 +10,7 @@ function isQuotedAsValue(code: string, name: string): boolean {
 
 /** The first rule that fits is used. */
 export const SQL_RULES: readonly Rule[] = [
+  { topic: 'backticks', pattern: /(?:Function with name |syntax error at or near ")\S*`/ },
   { topic: 'doubleQuotedText', pattern: UNKNOWN_COLUMN, when: isQuotedAsValue },
   {
     topic: 'missingFrom',

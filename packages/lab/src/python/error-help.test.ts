@@ -29,6 +29,8 @@ describe("help for the real engines' errors", () => {
     ['SELECT 1\nFROM product', ['unknownTable', 2, 'product']],
     ['SELECT products.id FROM products p', ['unknownAlias', 1, 'products']],
     ['SELECT summ(price) FROM products', ['unknownFunction', 1, 'summ']],
+    ['SELECT `name` FROM products', ['backticks', 1]],
+    ['SELECT name\nFROM `products`', ['backticks', 2]],
     ['SELECT price', ['missingFrom', 1, 'price']],
     ['-- id\nSELECT lines.id,\n  id FROM products, lines', ['ambiguousColumn', 3, 'id']],
     ['SELECT count(*),\n  name FROM products', ['notGrouped', 2, 'name']],

@@ -54,6 +54,7 @@ describe('tables', () => {
     '(orders.id * 10**9).astype(int).max()',
     "(orders[['id']] * 1e9).astype({'id': 'int'}).id.max()",
     'pd.Index([3e9]).astype(int)[0]',
+    '(orders.assign(n=np.where(orders.id > 0, 60_000, 0)).n * 50_000).max()',
   ])('cast to int without overflow: %s', async (code) => {
     expect(await grid(code)).toEqual(['value', '3000000000']);
   });
@@ -112,6 +113,9 @@ describe('results', () => {
     ['orders.day.diff()', ['day', 'NULL', '2 days 00:00:00', 'NULL']],
     ['pd.cut(orders.id, [0, 2, 4])', ['id', '(0, 2]', '(0, 2]', '(2, 4]']],
     ['[2**70, -np.inf, np.True_]', ['value', '1180591620717411303424', '-Infinity', 'true']],
+    ["orders.groupby('city').id.agg(set)", ['city|id', 'Bern|[1, 3]', 'Zürich|[2]']],
+    ['[sorted(orders.id.unique())]', ['value', '[1, 2, 3]']],
+    ["orders[:1].groupby('city').day.unique()", ['city|day', "Bern|['2025-03-30']"]],
     ['np.nan', ['value', 'NULL']],
     ["from decimal import Decimal\nDecimal('12.50')", ['value', '12.50']],
     ['import datetime as d\nd.datetime.fromtimestamp(60)', ['value', '1970-01-01 00:01:00']],
@@ -121,9 +125,23 @@ describe('results', () => {
   });
 
   it.each([
-    ['', 'no_result'],
-    ['result = orders.dropna(inplace=True)', 'no_result'],
-    ["orders.groupby('city')", 'no_result'],
+    ["orders.id.agg(['min', 'max'])", ['min', 'max']],
+    ['orders.id[1:]', undefined],
+  ])('%s has the row labels %j, which are no column', async (code, labels) => {
+    const table = { columns: ['id'], rows: [[expect.any(Number)], [3]], labels };
+    expect(await run(code)).toEqual({ kind: 'table', table });
+  });
+
+  it.each([
+    ['', undefined],
+    ['result = orders.dropna(inplace=True)', 'none'],
+    ['result = orders.id.sum', 'uncalled'],
+    ["orders.groupby('city')", 'grouped'],
+  ])('%s gives no result, but %s', async (code, holds) => {
+    expect(await run(code)).toEqual({ kind: 'no_result', holds });
+  });
+
+  it.each([
     ['range(10_000)', 'table'],
     ['range(10_001)', 'too_many_rows'],
     ["'x' * 100_000_000", 'too_large'],

@@ -33,7 +33,12 @@ export function mayChangeState(code: string): boolean {
 function hasNestedWrite(words: readonly string[]): boolean {
   return words.some((word, index) => {
     const before = words[index - 1];
-    if (word === 'INTO') return before !== 'AS' && before !== '.' && words[index + 1] !== 'NAME';
+    if (word === 'INTO') {
+      const clause = words
+        .slice(0, index)
+        .findLast((earlier) => /^(SELECT|FROM|ON)$/.test(earlier));
+      return clause === 'SELECT' && before !== 'AS' && before !== '.';
+    }
     return ROW_WRITES.has(word) && before === '(' && words[index - 2] === 'AS';
   });
 }

@@ -124,6 +124,8 @@ describe('errors', () => {
   it.each([
     ['\nSELEC 1', 'syntax error at or near "SELEC"', 2],
     ['SELECT id,\n  name,\n  prise FROM goods', '"prise" not found', 3],
+    ['UNPIVOT goods ON id INTO NAMES k VALUE v', 'syntax error at or near "NAMES"', 1],
+    ['SELECT id FROM goods WHERE id INTO (1)', 'syntax error at or near "INTO"', 1],
     [`'open`, 'unterminated quoted string', 1],
     [`SELECT 1;\n'open`, 'Parser Error: unterminated quoted string', 2],
   ])('names the fault in %j and its line', async (code, text, line) => {

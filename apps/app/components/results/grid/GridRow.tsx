@@ -93,9 +93,15 @@ interface GridRowProps {
   context: RowContext;
   /** Absent for the header. */
   rowIndex?: number;
+  label?: string;
 }
 
-export const GridRow = memo(function GridRow({ row, context, rowIndex }: GridRowProps): ReactNode {
+export const GridRow = memo(function GridRow({
+  row,
+  context,
+  rowIndex,
+  label,
+}: GridRowProps): ReactNode {
   const { layout, columns } = context;
   const isHeader = rowIndex === undefined;
   const ground = isHeader ? 'bg-sunken' : 'bg-card';
@@ -110,8 +116,8 @@ export const GridRow = memo(function GridRow({ row, context, rowIndex }: GridRow
         className={classes('z-10 items-center justify-center web:sticky web:start-0', ground)}
         style={{ width: layout.gutter, marginEnd: (columns[0]?.left ?? 0) - layout.gutter }}
       >
-        <Text variant="caption" typeface="mono" className="text-ink-muted">
-          {isHeader ? '#' : rowIndex + 1}
+        <Text variant="caption" typeface="mono" dir="ltr" className="text-ink-muted">
+          {layout.heading(isHeader ? '#' : String(rowIndex + 1), label)}
         </Text>
       </View>
       {columns.map((column) => (

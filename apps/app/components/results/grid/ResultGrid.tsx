@@ -45,7 +45,8 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
   const shown = useMemo(() => rowsToShow(table.rows.length, mark?.rowIndex), [table, mark]);
   const layout = useMemo(() => {
     const rows = shown.map((rowIndex) => table.rows[rowIndex] ?? []);
-    return layOutGrid({ columns: table.columns, rows }, viewport, textScale());
+    const labels = shown.map((rowIndex) => table.labels?.[rowIndex] ?? '');
+    return layOutGrid({ columns: table.columns, rows, labels }, viewport, textScale());
   }, [table, shown, viewport]);
   const context = useMemo<RowContext>(
     () => ({ layout, columns: columnsNear(layout, page, viewport), mark, onOpen: setOpened }),
@@ -96,7 +97,12 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
                 onScroll={() => setHasScrolled(true)}
                 onLoad={() => setIsDrawn(true)}
                 renderItem={({ item }) => (
-                  <GridRow row={table.rows[item] ?? []} rowIndex={item} context={context} />
+                  <GridRow
+                    row={table.rows[item] ?? []}
+                    rowIndex={item}
+                    label={table.labels?.[item]}
+                    context={context}
+                  />
                 )}
               />
             </View>

@@ -32,6 +32,13 @@ describe('layOutGrid', () => {
     expect(layOutGrid(table, 100, 2)).toMatchObject({ rowHeight: 72, columns: [{ chars: 19 }] });
   });
 
+  it('lines up row labels after the row numbers', () => {
+    const table = { columns: ['n'], rows: [[1], [2]], labels: ['count', 'max'] };
+    const { heading, gutter } = layOutGrid(table, 350, 1);
+    expect([heading('#'), heading('2', 'max')]).toEqual(['#      ', '2 max  ']);
+    expect(gutter).toBe(71);
+  });
+
   it('draws a part of 50 columns, but always all that are on screen', () => {
     const columns = Array.from({ length: 50 }, (_, index) => `column_${index}`);
     const layout = layOutGrid({ columns, rows: [] }, 350, 1);

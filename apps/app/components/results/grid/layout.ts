@@ -1,4 +1,4 @@
-import { cellType, formatCell, type ResultTable } from '@datacairn/core/check';
+import { cellType, clipText, formatCell, type ResultTable } from '@datacairn/core/check';
 import { max, sum } from 'd3-array';
 
 /** The column, or the one cell of it, that Check points at. */
@@ -21,8 +21,10 @@ export interface GridColumn {
 
 export interface GridLayout {
   columns: GridColumn[];
-  /** The width of the row numbers. */
+  /** The width of the row numbers and labels. */
   gutter: number;
+  /** What stands in the gutter of each row, given its number. */
+  heading: (number: string, label?: string) => string;
   width: number;
   charWidth: number;
   rowHeight: number;
@@ -37,6 +39,7 @@ const PADDINGS = [CELL_PADDING, TIGHT_PADDING, 4];
 const CHAR_WIDTH = 8;
 const ROW_HEIGHT = 36;
 const MAX_CHARS = 36;
+const MAX_LABEL_CHARS = 16;
 /** Enough for the longest integer or DECIMAL in full. */
 const MAX_DIGITS = 44;
 /** Any further apart, and the eye loses its way from a name to its figure. */
@@ -64,7 +67,16 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
   });
 
   const textWidth = sum(measured, ({ width }) => width);
-  const gutter = String(table.rows.length).length * charWidth + CELL_PADDING * 1.25;
+  const digits = String(table.rows.length).length;
+  const labelChars = Math.min(
+    MAX_LABEL_CHARS,
+    max(table.labels ?? [], ({ length }) => length) ?? 0,
+  );
+  const heading: GridLayout['heading'] = (number, label = '') =>
+    labelChars
+      ? `${number.padStart(digits)} ${clipText(label, labelChars).padEnd(labelChars)}`
+      : number;
+  const gutter = heading(String(table.rows.length)).length * charWidth + CELL_PADDING * 1.25;
   const spare = (viewport - gutter - textWidth) / (2 * measured.length);
   const cellPadding = PADDINGS.find((padding) => padding <= spare) ?? TIGHT_PADDING;
   const needed = textWidth + measured.length * 2 * cellPadding;
@@ -79,6 +91,7 @@ export function layOutGrid(table: ResultTable, viewport: number, textScale: numb
   return {
     columns,
     gutter,
+    heading,
     width: Math.max(viewport, Math.round(left)),
     charWidth,
     rowHeight: ROW_HEIGHT * textScale,

@@ -6,8 +6,9 @@ from decimal import Decimal
 from math import isfinite, isnan
 from numbers import Real
 
-from numpy import bool_, datetime64, integer, ndarray, timedelta64
+from numpy import bool_, datetime64, generic, integer, ndarray, timedelta64
 from pandas import NA, NaT, Series, Timedelta, Timestamp
+from pandas.api.extensions import ExtensionArray
 from pandas.api.types import is_datetime64_dtype
 
 type Cell = None | bool | int | float | str | dict[str, str]
@@ -48,10 +49,29 @@ def to_cell(value: object) -> Cell:
             return _datetime_cell(value)
         case date():
             return {"date": value.isoformat()}
-        case ndarray():
-            return str(value.tolist())
         case _:
-            return str(value)
+            return str(_plain(value))
+
+
+def _plain(value: object) -> object:
+    """One spelling for a cell that holds several values, whichever container they came in."""
+    match value:
+        case set() | frozenset():
+            return sorted(map(_plain, value), key=_numbers_then_text)
+        case list() | ExtensionArray():
+            return list(map(_plain, value))
+        case tuple():
+            return tuple(map(_plain, value))
+        case ndarray() | generic():
+            return _plain(value.tolist())
+        case date():
+            return label_text(value)
+        case _:
+            return value
+
+
+def _numbers_then_text(item: object) -> tuple[int, Real | str]:
+    return (0, item) if isinstance(item, Real) else (1, str(item))
 
 
 def label_text(label: object) -> str:

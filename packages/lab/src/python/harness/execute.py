@@ -32,6 +32,8 @@ def run(request_json: str) -> str:
     outcome: Outcome
     try:
         outcome = result_outcome(_evaluate(request["code"], vars(main)), limits)
+        if "result" in vars(main) and main.result is None:
+            outcome["holds"] = "none"
     except MemoryError:
         vars(main).clear()
         outcome = {"kind": "out_of_memory"}

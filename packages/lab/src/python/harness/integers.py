@@ -1,8 +1,9 @@
-"""Here `int` means 32 bits to numpy, so `astype(int)` would overflow where a desktop's does not."""
+"""Here `int` means 32 bits to numpy, so a column would overflow where a desktop's does not."""
 
 from collections.abc import Callable
 from functools import wraps
 
+import numpy as np
 import pandas as pd
 
 
@@ -21,6 +22,18 @@ def _widening(astype: Callable[..., object]) -> Callable[..., object]:
     return cast
 
 
+def _storing_wide(store: Callable[..., None]) -> Callable[..., None]:
+    """For `df["flag"] = np.where(…, 1, 0)` and `assign`."""
+
+    @wraps(store)
+    def store_wide(self: pd.DataFrame, key: object, values: object) -> None:
+        is_narrow = isinstance(values, np.ndarray) and values.dtype == np.int32
+        store(self, key, values.astype("int64") if is_narrow else values)
+
+    return store_wide
+
+
 def cast_int_to_64_bits() -> None:
+    pd.DataFrame.__setitem__ = _storing_wide(pd.DataFrame.__setitem__)
     for container in (pd.DataFrame, pd.Series, pd.Index):
         container.astype = _widening(container.astype)

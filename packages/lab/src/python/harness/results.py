@@ -6,13 +6,15 @@ from typing import TypedDict
 from numpy import ndarray
 from pandas import DataFrame, Index, Series
 from pandas.api.extensions import ExtensionArray
-from pandas.api.types import is_list_like, is_scalar
+from pandas.api.types import is_integer_dtype, is_list_like, is_scalar
+from pandas.api.typing import DataFrameGroupBy, Resampler, Rolling, SeriesGroupBy
 
 from .cells import Cell, column_cells, label_text
 
 type Outcome = dict[str, object]
 
 UNNAMED_COLUMN = "value"
+MAX_LABEL_CHARS = 100
 
 
 class Limits(TypedDict):
@@ -24,7 +26,7 @@ class Limits(TypedDict):
 def result_outcome(value: object, limits: Limits) -> Outcome:
     data = _as_pandas(value)
     if data is None:
-        return {"kind": "no_result"}
+        return _no_result(value)
     if len(data) > limits["maxRows"]:
         return {"kind": "too_many_rows"}
 
@@ -36,7 +38,19 @@ def result_outcome(value: object, limits: Limits) -> Outcome:
     table = {"columns": [label_text(label) for label, _ in columns], "rows": list(zip(*cells))}
     if isinstance(data, Series) and data.name is None:
         table["unnamed"] = True
+    if _has_unnamed_labels(data.index):
+        table["labels"] = [label_text(label)[:MAX_LABEL_CHARS] for label in data.index]
     return {"kind": "table", "table": table}
+
+
+def _no_result(value: object) -> Outcome:
+    if isinstance(value, DataFrameGroupBy | SeriesGroupBy | Resampler | Rolling):
+        return {"kind": "no_result", "holds": "grouped"}
+    return {"kind": "no_result", "holds": "uncalled"} if callable(value) else {"kind": "no_result"}
+
+
+def _has_unnamed_labels(index: Index) -> bool:
+    return all(name is None for name in index.names) and not is_integer_dtype(index)
 
 
 def _as_pandas(value: object) -> DataFrame | Series | None:
