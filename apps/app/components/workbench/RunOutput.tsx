@@ -15,6 +15,7 @@ import { VerdictNotice } from './VerdictNotice';
 
 const GAP = 12;
 const MIN_RESULT_HEIGHT = 190;
+const PRINTED_HEIGHT = { aboveTable: 164, alone: 480 };
 
 export interface RunOutputProps {
   runner: Runner;
@@ -33,14 +34,14 @@ function markOf(verdict: Verdict | undefined): GridMark | undefined {
   return verdict && 'columnIndex' in verdict ? verdict : undefined;
 }
 
-function Printed({ text, truncated }: PrintedOutput): ReactNode {
+function Printed({ text, truncated, maxHeight }: PrintedOutput & { maxHeight: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
       <Text variant="caption" className="text-ink-muted">
         {truncated ? t('workbench.printedCut') : t('workbench.printed')}
       </Text>
-      <PlainText text={text} maxHeight={164} />
+      <PlainText text={text} maxHeight={maxHeight} />
     </View>
   );
 }
@@ -59,6 +60,8 @@ export function RunOutput({
 
   const { outcome, verdict } = report;
   const printed = outcome.printed?.text ? outcome.printed : undefined;
+  const head = outcome.kind === 'too_many_rows' ? outcome.head : undefined;
+  const table = outcome.kind === 'table' ? outcome.table : head;
   const hasNotes = Boolean(verdict ?? printed);
   const taken = hasNotes ? notesHeight + GAP : 0;
   return (
@@ -74,17 +77,18 @@ export function RunOutput({
               {children}
             </VerdictNotice>
           )}
-          {printed && <Printed {...printed} />}
+          {printed && (
+            <Printed {...printed} maxHeight={PRINTED_HEIGHT[table ? 'aboveTable' : 'alone']} />
+          )}
         </View>
       )}
-      {outcome.kind === 'table' && (
+      {table && (
         <ResultView
           key={`result-${report.serial}`}
-          explorable
-          table={outcome.table}
+          table={table}
           mark={markOf(verdict)}
           maxHeight={room === undefined ? undefined : Math.max(room - taken, MIN_RESULT_HEIGHT)}
-          {...view}
+          {...(head ? { isHead: true } : { explorable: true, ...view })}
         />
       )}
     </View>

@@ -41,7 +41,8 @@ const SLOW_AFTER_MS = 400;
 
 async function runOnce(runAnswer: RunAnswer): Promise<Finding> {
   const outcome = await runAnswer('data');
-  return outcome.kind === 'table' ? { outcome } : { outcome, verdict: outcome };
+  const onlyPrints = outcome.kind === 'no_result' && !outcome.holds && outcome.printed?.text;
+  return outcome.kind === 'table' || onlyPrints ? { outcome } : { outcome, verdict: outcome };
 }
 
 /** The line to mark in the editor, for as long as it holds the code that failed. */

@@ -15,7 +15,8 @@ export type RunFailure =
   | { kind: 'timeout' }
   | { kind: 'stopped' }
   | { kind: 'out_of_memory' }
-  | { kind: 'too_many_rows' }
+  /** `head` is enough to fill the grid, so that a first `SELECT *` still shows data. */
+  | { kind: 'too_many_rows'; head: ResultTable }
   | { kind: 'too_large' }
   /** `holds` is what a Python result is instead of data. */
   | { kind: 'no_result'; holds?: NoData }

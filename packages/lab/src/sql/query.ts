@@ -25,6 +25,7 @@ export async function runQuery(
     : await begin(session, withOddTypesAsText(statement, fields));
   if ('kind' in schema) return schema;
 
+  const columns = fields.map(({ name }) => name);
   const rows: Row[] = [];
   let bytes = 0;
   for (;;) {
@@ -36,9 +37,11 @@ export async function runQuery(
     bytes += batch.length;
     if (bytes > LAB_LIMITS.maxResultChars) return { kind: 'too_large' };
     rows.push(...readRows(schema, batch));
-    if (rows.length > LAB_LIMITS.maxRows) return { kind: 'too_many_rows' };
+    if (rows.length > LAB_LIMITS.maxRows) {
+      return { kind: 'too_many_rows', head: { columns, rows: rows.slice(0, LAB_LIMITS.gridRows) } };
+    }
   }
-  return { kind: 'table', table: { columns: fields.map(({ name }) => name), rows } };
+  return { kind: 'table', table: { columns, rows } };
 }
 
 /** Works until the first rows are ready, and returns their Arrow schema. */

@@ -205,7 +205,9 @@ describe('limits', () => {
     [`SELECT repeat(repeat('x', 1000), 20000)`, 'too_large'],
     [`SELECT list(repeat('x', 1000) || i) FROM range(10000000) AS r(i)`, 'out_of_memory'],
   ])('ends %s as %s, and runs again', async (code, kind) => {
-    expect(await run(code)).toEqual({ kind });
+    const rows = Array.from({ length: 200 }, (_, row) => [row]);
+    const head = kind === 'too_many_rows' ? { columns: ['range'], rows } : undefined;
+    expect(await run(code)).toEqual({ kind, head });
     expect(grid(await run('SELECT count(*) FROM goods'))).toEqual([['3']]);
   });
 });

@@ -7,7 +7,7 @@ export interface ChartPlan {
   x: number;
   y: number[];
   series?: number;
-  /** The columns that the learner may draw in place of `y`. */
+  /** The columns that the learner may draw in place of `y`, with that one first. */
   choices?: number[];
 }
 
@@ -76,6 +76,11 @@ function findKey(table: ResultTable, columns: Profile[]): [] | [Profile] | [Prof
   return firstLeads ? [first, second] : [second, first];
 }
 
+function drawLast(columns: number[]): Pick<ChartPlan, 'y' | 'choices'> {
+  const y = columns.slice(-1);
+  return { y, choices: [...y, ...columns.slice(0, -1)] };
+}
+
 function keyedPlans(table: ResultTable, columns: Profile[]): ChartPlan[] {
   const [x, series] = findKey(table, columns);
   const choices = columns
@@ -83,7 +88,7 @@ function keyedPlans(table: ResultTable, columns: Profile[]): ChartPlan[] {
     .map(({ index }) => index);
   if (!x || choices.length === 0) return [];
 
-  const plan = { x: x.index, y: choices.slice(-1), series: series?.index, choices };
+  const plan = { x: x.index, series: series?.index, ...drawLast(choices) };
   const seriesCount = series?.distinct ?? 1;
   const plans: ChartPlan[] = [];
   if (seriesCount <= MAX_SERIES) {
@@ -105,7 +110,7 @@ export function suggestCharts(table: ResultTable): ChartPlan[] {
   const [x, ...choices] = columns.filter(({ isMeasure }) => isMeasure).map(({ index }) => index);
   const isLong = plans.some(({ series }) => series !== undefined);
   if (x !== undefined && choices.length > 0 && table.rows.length > 2 && !isLong) {
-    plans.push({ kind: 'scatter', x, y: choices.slice(-1), choices });
+    plans.push({ kind: 'scatter', x, ...drawLast(choices) });
   }
   return plans;
 }
@@ -133,4 +138,14 @@ export function planFromSpec(table: ResultTable, spec: ChartSpec): ChartPlan | u
     table.rows.length <= maxRows[spec.kind] &&
     (series === undefined || countDistinct(table, series) <= MAX_CATEGORIES);
   return hasNumbers && fits ? { kind: spec.kind, x, y, series } : undefined;
+}
+
+/** To a chart, row labels are a column like any other. */
+export function withLabelColumn(table: ResultTable): ResultTable {
+  const { columns, rows, labels } = table;
+  if (!labels) return table;
+  return {
+    columns: ['index', ...columns],
+    rows: rows.map((row, position) => [labels[position] ?? '', ...row]),
+  };
 }

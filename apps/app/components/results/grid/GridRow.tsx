@@ -1,7 +1,7 @@
 import { clipText, formatCell, type Row } from '@datacairn/core/check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Animated, Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { classes } from '@/src/lib/classes';
@@ -17,6 +17,8 @@ export interface RowContext {
   layout: GridLayout;
   /** The columns to draw; the others are too far off screen. */
   columns: GridColumn[];
+  /** How far the grid is scrolled sideways. The row numbers move along, to stay in sight. */
+  scrollX: Animated.Value;
   mark?: GridMark;
   onOpen: (cell: OpenedCell) => void;
 }
@@ -102,7 +104,7 @@ export const GridRow = memo(function GridRow({
   rowIndex,
   label,
 }: GridRowProps): ReactNode {
-  const { layout, columns } = context;
+  const { layout, columns, scrollX } = context;
   const isHeader = rowIndex === undefined;
   const ground = isHeader ? 'bg-sunken' : 'bg-card';
   return (
@@ -111,15 +113,21 @@ export const GridRow = memo(function GridRow({
       className={classes('flex-row', ground, !isHeader && 'border-t border-line')}
       style={{ height: layout.rowHeight }}
     >
-      <View
+      <Animated.View
         role={isHeader ? 'columnheader' : 'rowheader'}
-        className={classes('z-10 items-center justify-center web:sticky web:start-0', ground)}
-        style={{ width: layout.gutter, marginEnd: (columns[0]?.left ?? 0) - layout.gutter }}
+        style={{
+          zIndex: 1,
+          width: layout.gutter,
+          marginEnd: (columns[0]?.left ?? 0) - layout.gutter,
+          transform: [{ translateX: scrollX }],
+        }}
       >
-        <Text variant="caption" typeface="mono" dir="ltr" className="text-ink-muted">
-          {layout.heading(isHeader ? '#' : String(rowIndex + 1), label)}
-        </Text>
-      </View>
+        <View className={classes('flex-1 items-center justify-center', ground)}>
+          <Text variant="caption" typeface="mono" dir="ltr" className="text-ink-muted">
+            {layout.heading(isHeader ? '#' : String(rowIndex + 1), label)}
+          </Text>
+        </View>
+      </Animated.View>
       {columns.map((column) => (
         <GridCell
           key={column.index}

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { range } from 'd3-array';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { EdgeShade } from '@/components/ui/EdgeShade';
@@ -35,6 +35,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
   const { t } = useTranslation();
   const sideways = useRef<ScrollView>(null);
   const list = useRef<FlashListRef<number>>(null);
+  const [scrollX] = useState(() => new Animated.Value(0));
   const [viewport, setViewport] = useState(0);
   const [page, setPage] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
@@ -49,8 +50,14 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
     return layOutGrid({ columns: table.columns, rows, labels }, viewport, textScale());
   }, [table, shown, viewport]);
   const context = useMemo<RowContext>(
-    () => ({ layout, columns: columnsNear(layout, page, viewport), mark, onOpen: setOpened }),
-    [layout, page, viewport, mark],
+    () => ({
+      layout,
+      columns: columnsNear(layout, page, viewport),
+      scrollX,
+      mark,
+      onOpen: setOpened,
+    }),
+    [layout, page, viewport, scrollX, mark],
   );
   const height = Math.min(maxHeight, (shown.length + 1) * layout.rowHeight);
 
@@ -76,6 +83,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
             tabIndex={layout.width > viewport ? 0 : undefined}
             scrollEventThrottle={16}
             onScroll={({ nativeEvent: { contentOffset } }) => {
+              scrollX.setValue(Math.max(0, contentOffset.x));
               setPage(Math.round(contentOffset.x / viewport));
               setIsAtEnd(Math.ceil(contentOffset.x) + viewport >= layout.width - 1);
             }}

@@ -19,6 +19,7 @@ MAX_LABEL_CHARS = 100
 
 class Limits(TypedDict):
     maxRows: int
+    gridRows: int
     maxOutputChars: int
     maxResultChars: int
 
@@ -27,20 +28,27 @@ def result_outcome(value: object, limits: Limits) -> Outcome:
     data = _as_pandas(value)
     if data is None:
         return _no_result(value)
-    if len(data) > limits["maxRows"]:
-        return {"kind": "too_many_rows"}
-
-    columns = _named_index_levels(data.index) + _value_columns(data)
-    cells = _cells_within([values for _, values in columns], limits["maxResultChars"])
-    if cells is None:
+    is_too_long = len(data) > limits["maxRows"]
+    table = _table(data.head(limits["gridRows"]) if is_too_long else data, limits["maxResultChars"])
+    if table is None:
         return {"kind": "too_large"}
+    if is_too_long:
+        return {"kind": "too_many_rows", "head": table}
+    return {"kind": "table", "table": table}
+
+
+def _table(data: DataFrame | Series, max_chars: int) -> dict[str, object] | None:
+    columns = _named_index_levels(data.index) + _value_columns(data)
+    cells = _cells_within([values for _, values in columns], max_chars)
+    if cells is None:
+        return None
 
     table = {"columns": [label_text(label) for label, _ in columns], "rows": list(zip(*cells))}
     if isinstance(data, Series) and data.name is None:
         table["unnamed"] = True
     if _has_unnamed_labels(data.index):
         table["labels"] = [label_text(label)[:MAX_LABEL_CHARS] for label in data.index]
-    return {"kind": "table", "table": table}
+    return table
 
 
 def _no_result(value: object) -> Outcome:
