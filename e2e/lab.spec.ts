@@ -197,4 +197,37 @@ test.describe('on a phone', () => {
     await button(page, 'Undo').tap();
     await expectCode(page, 'FROM products SELECT count(*');
   });
+
+  test('the editor is back at the faulty line after a run', async ({ page, learner }) => {
+    await learner.open(page, sqlLab.path);
+    await runCode(page, `SELECT ${'1,\n'.repeat(60)} nope`);
+    await expect(verdict(page)).toContainText('line 61');
+    await page.getByRole('tab', { name: 'Code' }).tap();
+    await expect(page.locator('.cm-errorLine')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('too many rows still show their start, with row numbers', async ({ page, learner }) => {
+    await learner.open(page, sqlLab.path);
+    await runCode(page, 'SELECT * FROM orders');
+    await expect(verdict(page)).toContainText('more than 10,000 rows');
+    await expect(result(page)).toContainText('200 of 10,000+ rows');
+    await page.getByRole('columnheader', { name: 'order_id' }).hover();
+    await page.mouse.wheel(20_000, 0);
+    await expect(page.getByRole('columnheader', { name: 'fulfilment_cost' })).toBeInViewport();
+    await expect(page.getByRole('rowheader', { name: '1', exact: true })).toBeInViewport();
+  });
+});
+
+test('a tablet shows code, print and labelled rows together', async ({ newDevice, learner }) => {
+  const page = await newDevice({ ...PHONE, viewport: { width: 820, height: 1180 } });
+  await learner.open(page, pythonLab.path);
+  await runCode(page, 'print(6 * 7)');
+  await expect(result(page)).toContainText('42');
+  await expect(verdict(page)).toBeHidden();
+
+  await runCode(page, 'orders.net_amount.describe()');
+  await expect(page.getByRole('rowheader', { name: '2 mean' })).toBeInViewport();
+  await expect(editor(page)).toBeInViewport();
+  await page.getByRole('radio', { name: 'Bar chart' }).tap();
+  await expect(page.getByRole('img', { name: 'net_amount by index' })).toBeVisible();
 });

@@ -15,6 +15,7 @@ import { MAX_CODE_LENGTH } from '@datacairn/core/progress';
 import type { GetTables } from './completion';
 import { errorLine } from './error-line';
 import { hangingIndent } from './hanging-indent';
+import { keepInSight } from './keep-in-sight';
 import { editorKeys } from './keys';
 import { languageSupport } from './languages';
 import { editorLook } from './look';
@@ -66,6 +67,7 @@ export function baseSetup(host: Element | null, emit: (event: EditorEvent) => vo
     // Inside the panel, its edges would cut the suggestions off.
     tooltips({ parent: host?.closest('main') ?? document.body, tooltipSpace }),
     errorLine,
+    keepInSight,
     editorKeys((kind, code) => emit({ kind, code })),
     reportEdits(emit),
   ];

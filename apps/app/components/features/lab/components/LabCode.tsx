@@ -15,9 +15,11 @@ import { useLabCode } from '../hooks/use-lab-code';
 interface LabCodeProps {
   session: LabSession;
   editorRef: RefObject<EditorHandle | null>;
+  /** As high as its code, rather than filling the pane. */
+  fitsCode: boolean;
 }
 
-export function LabCode({ session, editorRef }: LabCodeProps): ReactNode {
+export function LabCode({ session, editorRef, fitsCode }: LabCodeProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { lab } = session;
@@ -33,8 +35,8 @@ export function LabCode({ session, editorRef }: LabCodeProps): ReactNode {
 
   return (
     <CodePanel
-      className={isWide ? 'shrink' : 'flex-1'}
-      style={isWide && { height: panelHeightFor(code, isWide) }}
+      className={fitsCode ? 'shrink' : 'flex-1'}
+      style={fitsCode && { height: panelHeightFor(code, isWide) }}
       editorRef={editorRef}
       language={lab.language}
       tables={tables}

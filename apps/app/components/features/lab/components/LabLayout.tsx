@@ -7,9 +7,9 @@ import { Column } from '@/components/layout/Column';
 import { Segments } from '@/components/ui/Segments';
 import { EngineNotice } from '@/components/workbench/EngineNotice';
 import { ScrollPane } from '@/components/workbench/ScrollPane';
-import { useIsWide } from '@/src/hooks/use-breakpoint';
 
-import { PANES, useLab } from '../hooks/use-lab';
+import { useLab } from '../hooks/use-lab';
+import { useLabShape } from '../hooks/use-lab-shape';
 import { isTextLarge } from '../large-text';
 import type { LabWork } from '../types';
 import { LabActions } from './LabActions';
@@ -27,10 +27,10 @@ function KeptPane({ isShown, className, ...rest }: ViewProps & { isShown: boolea
   return <View aria-hidden={!isShown} className={isShown ? className : away} {...rest} />;
 }
 
-/** Four segments on a phone; when wide, task and tables beside the editor and its result. */
+/** Segments on a phone or tablet; when wide, task and tables beside the editor and its result. */
 export function LabLayout(work: LabWork): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const shape = useLabShape();
   const editor = useRef<EditorHandle>(null);
   const taskPane = useRef<ScrollView>(null);
   const session = useLab(work, editor, taskPane);
@@ -38,7 +38,21 @@ export function LabLayout(work: LabWork): ReactNode {
   // Very large text leaves the panes no height, so they then keep some and scroll as a whole.
   const scrolls = isTextLarge();
   const hasRoom = height >= ROOM_FOR_REMINDER && !scrolls;
-  const pane = isWide ? undefined : session.pane;
+  const { pane, panes, runner } = session;
+  const isWide = shape === 'wide';
+  const isStacked = isWide || (shape === 'tablet' && pane === 'code');
+  // The editor gives way to a table that stands under a verdict or a tablet's task.
+  const isCrowded =
+    runner.report?.outcome.kind === 'table' && (!isWide || runner.report.verdict !== undefined);
+  const editorShare = isCrowded ? 'max-h-[32%]' : 'max-h-[44%] lg:max-h-[56%]';
+  const segments = pane && (
+    <Segments
+      label={t('lab.panes')}
+      options={panes.map((value) => ({ value, label: t(`lab.pane.${value}`) }))}
+      value={pane}
+      onChange={session.show}
+    />
+  );
 
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
@@ -61,15 +75,8 @@ export function LabLayout(work: LabWork): ReactNode {
             </View>
           )}
           <View className="flex-1 gap-3 pb-3 pt-1">
-            {pane && (
-              <Segments
-                label={t('lab.panes')}
-                options={PANES.map((value) => ({ value, label: t(`lab.pane.${value}`) }))}
-                value={pane}
-                onChange={session.show}
-              />
-            )}
-            <EngineNotice runner={session.runner} />
+            {shape !== 'sideways' && segments}
+            <EngineNotice runner={runner} />
             {pane === 'task' && (
               <ScrollPane
                 ref={taskPane}
@@ -89,11 +96,11 @@ export function LabLayout(work: LabWork): ReactNode {
             {pane === 'code' && hasRoom && <TaskReminder lab={work.lab} />}
             <KeptPane
               isShown={isWide || pane === 'code'}
-              className={isWide ? 'max-h-[56%]' : 'flex-1'}
+              className={isStacked ? editorShare : 'flex-1'}
             >
-              <LabCode session={session} editorRef={editor} />
+              <LabCode session={session} editorRef={editor} fitsCode={isStacked} />
             </KeptPane>
-            {(isWide || pane === 'result') && (
+            {(isStacked || pane === 'result') && (
               <View className="flex-1">
                 <LabResult session={session} />
               </View>
@@ -101,7 +108,7 @@ export function LabLayout(work: LabWork): ReactNode {
           </View>
         </Column>
       </ScrollView>
-      <LabActions session={session} />
+      <LabActions session={session}>{shape === 'sideways' && segments}</LabActions>
     </View>
   );
 }

@@ -12,20 +12,22 @@ import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import type { EditorHandle } from '@/components/editor/CodeEditor';
 import { useRunner, type Runner, type RunReport } from '@/components/workbench/use-runner';
-import { useIsWide } from '@/src/hooks/use-breakpoint';
 import { haptic } from '@/src/lib/haptics';
 
 import { helpUsed, isFailedCheck } from '../attempt';
 import type { LabWork } from '../types';
+import { useLabShape } from './use-lab-shape';
 
-export const PANES = ['task', 'code', 'tables', 'result'] as const;
+const PANES = ['task', 'code', 'tables', 'result'] as const;
 export type Pane = (typeof PANES)[number];
 
 export interface LabSession extends LabWork {
   runner: Runner;
   isPassed: boolean;
-  /** The one pane that a phone shows. */
-  pane: Pane;
+  /** Those to choose from. On a tablet, the code's pane holds the result too. */
+  panes: Pane[];
+  /** The one that shows; none when the screen is wide enough for all. */
+  pane?: Pane;
   show: (pane: Pane) => void;
   /** Turns to a hint or solution that is being opened, and scrolls to it once it is laid out. */
   showHelp: () => void;
@@ -41,7 +43,7 @@ export function useLab(
   taskPane: RefObject<ScrollView | null>,
 ): LabSession {
   const { lab, attempt } = work;
-  const isWide = useIsWide();
+  const shape = useLabShape();
   const runner = useRunner(lab.language, work.dataset);
   const [pane, setPane] = useState<Pane>('task');
   const [checked, setChecked] = useState<RunReport>();
@@ -62,7 +64,7 @@ export function useLab(
   }, [passedNow]);
 
   function show(next: Pane): void {
-    if (!isWide && next !== 'code') editor.current?.leave?.();
+    if (shape !== 'wide' && next !== 'code') editor.current?.leave?.();
     setPane(next);
   }
 
@@ -101,11 +103,14 @@ export function useLab(
   );
 
   const isPassed = passedNow || work.passedBefore;
+  const panes = PANES.filter((each) => shape !== 'tablet' || each !== 'result');
+  const shown = panes.includes(pane) ? pane : 'code';
   return {
     ...work,
     runner,
     isPassed,
-    pane,
+    panes,
+    pane: shape === 'wide' ? undefined : shown,
     show,
     showHelp,
     onNewestHelpLayout,
