@@ -22,7 +22,7 @@ export function Header({ title, width, onBack, children }: HeaderProps): ReactNo
     <Column width={width} className="flex-row items-center gap-[12px] py-[12px]">
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack ?? goBack} />
       {title !== undefined && (
-        <Text variant="card" heading={1} className="min-w-0 flex-1">
+        <Text variant="card" heading={1} className="min-w-0 flex-1 max-[359px]:text-sm">
           {title}
         </Text>
       )}

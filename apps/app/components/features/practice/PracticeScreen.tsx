@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollArea } from '@/components/layout/ScrollArea';
 import { SplitView } from '@/components/layout/SplitView';
@@ -12,6 +12,9 @@ import { StreakCard } from './components/StreakCard';
 import { TodayCard } from './components/TodayCard';
 import { WeakestLessons } from './components/WeakestLessons';
 import { usePractice } from './hooks/use-practice';
+
+/** On a lower screen, the streak would push Start review out of sight. */
+const HEIGHT_FOR_STREAK_FIRST = 720;
 
 function Plan(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +33,7 @@ function Plan(): ReactNode {
 export function PracticeScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isTall = useWindowDimensions().height >= HEIGHT_FOR_STREAK_FIRST;
   return (
     <Screen>
       <ScrollArea>
@@ -39,7 +43,7 @@ export function PracticeScreen(): ReactNode {
           </Text>
           <Text className="text-ink-muted">{t('practice.lead')}</Text>
         </View>
-        <SplitView aside={<StreakCard />} asideWidth={320} asideFirst={!isWide}>
+        <SplitView aside={<StreakCard />} asideWidth={320} asideFirst={isTall && !isWide}>
           <Plan />
         </SplitView>
       </ScrollArea>

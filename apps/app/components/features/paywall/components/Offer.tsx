@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { useBreakpoint } from '@/src/hooks/use-breakpoint';
+import { useLocale } from '@/src/i18n/use-locale';
 import { usePlans } from '@/src/queries/plans';
 import type { Tone } from '@/src/theme/tones';
 
@@ -35,6 +36,7 @@ export function Offer({
   checkout: Checkout;
 }): ReactNode {
   const { t } = useTranslation();
+  const locale = useLocale();
   const plans = usePlans();
   const { state } = checkout;
   // On a phone the course comes last, so that the plans and Subscribe need no scrolling.
@@ -64,6 +66,13 @@ export function Offer({
               </Text>
             </CheckedItem>
           ))}
+          {locale !== 'en' && (
+            <CheckedItem icon="info">
+              <Text variant={isPhone ? 'small' : 'body'} className="leading-6">
+                {t('paywall.inEnglish')}
+              </Text>
+            </CheckedItem>
+          )}
         </View>
       </View>
       {plans.data ? (

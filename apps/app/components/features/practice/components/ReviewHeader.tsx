@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Header } from '@/components/layout/Header';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -20,6 +20,7 @@ interface ReviewHeaderProps {
 export function ReviewHeader({ index, total, place, isLab, onSkip }: ReviewHeaderProps): ReactNode {
   const { t } = useTranslation();
   const openLesson = useOpenLesson(place);
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <Header width={isLab ? 'page' : 'text'}>
       <View className="flex-1 gap-0.5">
@@ -29,7 +30,11 @@ export function ReviewHeader({ index, total, place, isLab, onSkip }: ReviewHeade
         <ProgressBar label={t('practice.today')} percent={(100 * index) / total} />
       </View>
       {isLab && <IconButton icon="book-open" label={t('review.openLesson')} onPress={openLesson} />}
-      <Button variant="ghost" size="small" label={t('review.skip')} onPress={onSkip} />
+      {isNarrow ? (
+        <IconButton icon="chevrons-right" label={t('review.skip')} onPress={onSkip} />
+      ) : (
+        <Button variant="ghost" size="small" label={t('review.skip')} onPress={onSkip} />
+      )}
     </Header>
   );
 }
