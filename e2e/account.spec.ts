@@ -1,3 +1,4 @@
+import { runSql } from '@datacairn/server/test/database';
 import type { Page } from '@playwright/test';
 
 import { coursePath, courses } from './support/content';
@@ -65,6 +66,24 @@ test('a declined, an abandoned and an unconfirmed checkout each leave the plan a
   await site.billing.deliverHeld(learner.id);
   await button(page, 'Restore').click();
   await expect(shown(page, 'Pro is active')).toBeVisible();
+});
+
+test('after a failed renewal the paywall leads to the payment details', async ({
+  page,
+  site,
+  learner,
+}) => {
+  await learner.subscribe();
+  await site.billing.act({ user_id: learner.id, action: 'fail_renewal' });
+  await runSql(
+    site.databaseUrl,
+    "update entitlements set current_period_end = now() - interval '4 days' where user_id = $1",
+    [learner.id],
+  );
+  await learner.open(page, coursePath(proCourse));
+  await expect(shown(page, /payment overdue/)).toBeVisible();
+  await expect(button(page, 'Manage subscription')).toBeVisible();
+  await expect(button(page, 'Subscribe')).toBeHidden();
 });
 
 test('a lapse relocks Pro courses and keeps progress and certificates', async ({

@@ -104,6 +104,16 @@ describe('checkout', () => {
     },
   );
 
+  test('is refused while a failed renewal is still being collected', async () => {
+    const learner = await server.signIn();
+    const current_period_end = clock.in({ days: -4 });
+    await server.webhook({ user_id: learner.id, status: 'past_due', current_period_end });
+    expect(await openProCourse(learner)).toBe(403);
+    expect((await learner.post('/billing/checkout', { plan: 'yearly' })).code).toBe(
+      'already_subscribed',
+    );
+  });
+
   test('gives way to the portal once there is a subscription', async () => {
     const learner = await server.signIn();
     expect((await learner.post('/billing/portal')).code).toBe('no_subscription');

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import { hasPro, wouldRenew } from '@datacairn/core/access';
+import { hasPro, isOverdue, wouldRenew } from '@datacairn/core/access';
 import {
   PAID_PLANS,
   type BillingEvent,
@@ -51,9 +51,10 @@ export class BillingService {
   async checkout(userId: string, request: CheckoutRequest): Promise<HostedPage> {
     const { checkoutUrl } = this.vendor();
     const subscription = await findSubscription(this.db, userId);
-    if (subscription && hasPro(subscription, this.clock()) && wouldRenew(subscription)) {
-      throw new ApiError('already_subscribed');
-    }
+    const wouldPayTwice =
+      subscription &&
+      (isOverdue(subscription) || (hasPro(subscription, this.clock()) && wouldRenew(subscription)));
+    if (wouldPayTwice) throw new ApiError('already_subscribed');
     return this.hostedPage(checkoutUrl, userId, subscription, request);
   }
 

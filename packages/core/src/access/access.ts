@@ -35,3 +35,8 @@ export function canOpen(
 export function wouldRenew(entitlement: Entitlement): boolean {
   return isRunning(entitlement) && !entitlement.cancel_at_period_end;
 }
+
+/** Whether the vendor is still trying to collect a renewal, even if access has ended. */
+export function isOverdue(entitlement: Entitlement): boolean {
+  return entitlement.status === 'past_due' && wouldRenew(entitlement);
+}

@@ -1,3 +1,4 @@
+import { isOverdue } from '@datacairn/core/access';
 import { localise } from '@datacairn/core/locale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +12,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useScrollReset } from '@/src/hooks/use-scroll-reset';
 import { useLocale } from '@/src/i18n/use-locale';
-import { useHasPro } from '@/src/queries/entitlement';
+import { useEntitlement, useHasPro } from '@/src/queries/entitlement';
 
 import { Membership } from './components/Membership';
 import { Offer } from './components/Offer';
+import { Overdue } from './components/Overdue';
 import { useCheckout } from './hooks/use-checkout';
 import { useWantedCourse } from './hooks/use-wanted-course';
 
@@ -29,9 +31,16 @@ export function PaywallScreen({ courseSlug, outcome, onClose }: PaywallScreenPro
   const { t } = useTranslation();
   const locale = useLocale();
   const hasPro = useHasPro();
+  const entitlement = useEntitlement().data;
   const checkout = useCheckout(outcome);
   const course = useWantedCourse(courseSlug, outcome !== undefined);
   const scrollView = useScrollReset(checkout.state);
+  const wayIn =
+    entitlement && isOverdue(entitlement) ? (
+      <Overdue />
+    ) : (
+      <Offer course={course} checkout={checkout} />
+    );
 
   return (
     <Screen>
@@ -59,11 +68,7 @@ export function PaywallScreen({ courseSlug, outcome, onClose }: PaywallScreenPro
             </Text>
           </View>
           <View className="gap-4 pt-4 md:gap-5 md:p-8">
-            {hasPro ? (
-              <Membership course={course} />
-            ) : (
-              <Offer course={course} checkout={checkout} />
-            )}
+            {hasPro ? <Membership course={course} /> : wayIn}
           </View>
         </View>
       </ScrollArea>

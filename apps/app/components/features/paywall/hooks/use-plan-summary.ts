@@ -1,4 +1,4 @@
-import { wouldRenew } from '@datacairn/core/access';
+import { isOverdue, wouldRenew } from '@datacairn/core/access';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/src/i18n/use-format';
@@ -12,7 +12,8 @@ export function usePlanSummary(): string {
   const hasPro = useHasPro();
 
   if (!entitlement?.current_period_end) return t('plan.free');
-  if (!hasPro || entitlement.plan === 'none') return t('plan.ended');
+  const hasEnded = !hasPro && !isOverdue(entitlement);
+  if (hasEnded || entitlement.plan === 'none') return t('plan.ended');
   const terms = {
     plan: t(`plan.${entitlement.plan}`),
     date: format.date(entitlement.current_period_end),
