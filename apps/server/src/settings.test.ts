@@ -12,6 +12,8 @@ test('names every setting that is missing', () => {
 
 test.each([
   ['DATABASE_URL', 'localhost:5432'],
+  ['DATABASE_URL', 'postgres://ada:p#ss@localhost/datacairn'],
+  ['DATABASE_URL', 'postgres://ada:p/ss@localhost/datacairn'],
   ['PORT', 'eighty'],
   ['PORT', '70000'],
   ['PUBLIC_URL', 'learn.example.test'],

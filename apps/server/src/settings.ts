@@ -22,7 +22,14 @@ const addressList = z
 const variablesSchema = z.object({
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
+    .regex(/^postgres(ql)?:\/\//, {
+      error: 'must look like postgres://user:password@host/database',
+      abort: true,
+    })
+    .regex(
+      /^\w+:\/\/[^/#]*(\/[^@?#]*(\?[^#]*)?)?$/,
+      'must have its password percent-encoded, such as %23 for #',
+    ),
   PORT: z.coerce.number({ error: 'must be a port number' }).int().min(1).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress.regex(

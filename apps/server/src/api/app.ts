@@ -14,7 +14,7 @@ import { serveApi } from './api';
 import { sendError } from './errors';
 import { loggingOptions, type LogSettings } from './logging';
 import { addScope, type Api } from './routing';
-import { serveVerificationPages } from './verification-pages';
+import { lookUpForMangledLink, serveVerificationPages } from './verification-pages';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
@@ -37,7 +37,11 @@ export async function createApp(
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     // An overlong id or code is still for its own route to refuse.
     routerOptions: { ignoreTrailingSlash: true, maxParamLength: maxHeaderSize },
-    frameworkErrors: sendError,
+    frameworkErrors: (error, request, reply) => {
+      const lookUp = lookUpForMangledLink(request.url);
+      if (lookUp) void reply.redirect(lookUp);
+      else sendError(error, request, reply);
+    },
     // While stopping, a request on an open connection is served and the connection then closed.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

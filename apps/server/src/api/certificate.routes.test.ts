@@ -75,6 +75,11 @@ describe('verifying', () => {
     expect((await visitor.get(`/verify/${code}`)).body).toEqual({ status: 'not_found' });
   });
 
+  test('leads a link with a stray % to the page', async () => {
+    const { headers } = await server.app.inject('/verify/ABCDE12345%');
+    expect(headers.location).toBe('/verify?code=ABCDE12345%25');
+  });
+
   test('is limited to 60 look-ups a minute an IP address, on the page and the API together', async () => {
     const lookUp = async (url: string, index: number) => {
       const headers = { 'x-forwarded-for': `198.51.100.${index}` };

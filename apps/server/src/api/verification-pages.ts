@@ -12,6 +12,12 @@ import type { Api } from './routing';
 const optionalText = z.string().catch('');
 const fieldsSchema = z.object({ code: optionalText, lang: optionalText });
 
+/** A link with a stray `%` reaches no route, but its visitor should still get the page. */
+export function lookUpForMangledLink(url: string): string | undefined {
+  const code = /^\/verify\/([^?]+)/.exec(url)?.[1];
+  return code && `/verify?${new URLSearchParams({ code }).toString()}`;
+}
+
 /** The public page at /verify/:code. Its form comes back to /verify?code=. */
 export async function serveVerificationPages(
   pages: Api,

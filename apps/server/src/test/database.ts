@@ -28,7 +28,9 @@ function siblingUrl(url: string, name: string): string {
 }
 
 function quotedName(url: string): string {
-  return escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+  const name = decodeURIComponent(new URL(url).pathname.slice(1));
+  if (!name) throw new SetupError('DATABASE_URL names no database: end it in /datacairn_dev.');
+  return escapeIdentifier(name);
 }
 
 /** Runs one statement on a connection of its own. */
