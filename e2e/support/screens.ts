@@ -55,6 +55,8 @@ export async function takeQuiz(page: Page, questions: Question[], rightCount = q
   for (const [index, question] of questions.entries()) {
     await expect(shown(page, `Question ${index + 1} of ${questions.length}`)).toBeVisible();
     await answerQuestion(page, question, index < rightCount);
-    await button(page, index + 1 < questions.length ? 'Next' : 'Submit').click();
+    if (index + 1 < questions.length) await button(page, 'Next').click();
   }
+  // The second click must not leave the result.
+  await button(page, 'Submit').dblclick();
 }

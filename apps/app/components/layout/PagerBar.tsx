@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 
-import type { ColumnWidth } from './Column';
-import { PinnedBar } from './PinnedBar';
+import { PinnedBar, type PinnedBarProps } from './PinnedBar';
 
-interface PagerBarProps {
-  width?: ColumnWidth;
+interface PagerBarProps extends Pick<PinnedBarProps, 'width' | 'followsTap'> {
   /** Absent on the first page. */
   onPrevious: (() => void) | undefined;
   previousLabel?: string;
   next: ButtonProps;
 }
 
-export function PagerBar({ width, onPrevious, previousLabel, next }: PagerBarProps): ReactNode {
+export function PagerBar({ onPrevious, previousLabel, next, ...bar }: PagerBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <PinnedBar width={width}>
+    <PinnedBar {...bar}>
       {onPrevious && (
         <Button
           variant="secondary"

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { classes } from '@/src/lib/classes';
@@ -6,17 +6,40 @@ import { classes } from '@/src/lib/classes';
 import { Column, type ColumnWidth } from './Column';
 import { useBottomClearance } from './use-bottom-clearance';
 
-interface PinnedBarProps {
+const DOUBLE_TAP_MS = 450;
+
+export interface PinnedBarProps {
+  /** The buttons have just replaced the one that was tapped, so a double tap must not reach them. */
+  followsTap?: boolean;
   width?: ColumnWidth;
   className?: string;
   children: ReactNode;
 }
 
 /** The row of main actions at a screen's foot. */
-export function PinnedBar({ width, className, children }: PinnedBarProps): ReactNode {
+export function PinnedBar({
+  followsTap = false,
+  width,
+  className,
+  children,
+}: PinnedBarProps): ReactNode {
   const paddingBottom = useBottomClearance();
+  const [isSettled, setIsSettled] = useState(false);
+
+  useEffect(() => {
+    if (!followsTap) return undefined;
+    const timer = setTimeout(() => setIsSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [followsTap]);
+
   return (
-    <View className="border-t border-line bg-page" style={{ paddingBottom }}>
+    <View
+      className={classes(
+        'border-t border-line bg-page',
+        followsTap && !isSettled && 'pointer-events-none',
+      )}
+      style={{ paddingBottom }}
+    >
       <Column
         width={width}
         className={classes('flex-row items-center flex-wrap gap-[12px] py-[12px]', className)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
 import { useDirection } from '@/src/i18n/use-locale';
 
@@ -11,11 +11,13 @@ import { Text } from './Text';
 interface DialogProps {
   title: string;
   onClose: () => void;
+  /** A tap beside it, as to put a keyboard away, must not cost what was typed. */
+  holdsInput?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, onClose, holdsInput, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const direction = useDirection();
   return (
@@ -33,7 +35,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
             aria-hidden
             className="absolute inset-0 bg-black/60"
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={holdsInput ? () => Keyboard.dismiss() : onClose}
           />
           <View className="max-h-[88%] w-[90%] max-w-md overflow-hidden rounded-dialog border border-line bg-card">
             <View className="flex-row items-center gap-3 px-[24px] pb-[12px] pt-[24px] sm:px-8 sm:pt-8">

@@ -81,6 +81,8 @@ export function Text({
         preset.size,
         direction === 'ltr' && preset.tracking,
         IS_PHONE && nativeStart,
+        // A line that is cut off is clipped to its box, and Arabic dots hang below that.
+        rest.numberOfLines === 1 && variant !== 'code' && '-my-1.5 py-1.5',
         className,
       )}
       style={[

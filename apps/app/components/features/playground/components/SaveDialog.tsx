@@ -44,7 +44,7 @@ export function SaveDialog({ draft, onSaved, onClose }: SaveDialogProps): ReactN
   });
 
   return (
-    <Dialog title={t('playground.save.title')} onClose={onClose}>
+    <Dialog holdsInput title={t('playground.save.title')} onClose={onClose}>
       <TextField
         autoFocus
         selectTextOnFocus

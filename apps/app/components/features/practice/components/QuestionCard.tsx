@@ -58,7 +58,7 @@ export function QuestionCard({ question, place, onOutcome, onNext }: QuestionCar
           />
         )}
       </ScrollArea>
-      <PinnedBar width="text">
+      <PinnedBar width="text" followsTap={isAnswered}>
         <Button
           className="flex-1"
           label={isAnswered ? t('common.continue') : t('review.check')}

@@ -54,7 +54,7 @@ export function PreferenceGroup({ profile }: { profile: Profile }): ReactNode {
         onPress={() => setEditing('theme')}
       />
       {editing === 'name' && (
-        <Dialog title={t('profile.rename')} onClose={close}>
+        <Dialog holdsInput title={t('profile.rename')} onClose={close}>
           <NameForm initialName={name} submitLabel={t('common.save')} onSubmit={rename} />
         </Dialog>
       )}

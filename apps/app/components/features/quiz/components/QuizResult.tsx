@@ -63,6 +63,7 @@ export function QuizResult({
           ))}
       </ScrollArea>
       <PagerBar
+        followsTap={answers !== undefined}
         width="text"
         previousLabel={t('quiz.retry')}
         onPrevious={isPassed ? onRetry : undefined}
