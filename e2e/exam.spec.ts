@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { coursePath, freeCourse } from './support/content';
+import { coursePath, courses, freeCourse } from './support/content';
 import { answerExam, earnCertificate, startExam, submitExam } from './support/exam';
 import { expect, FAILED_REQUEST, test } from './support/fixtures';
 import { button, shown } from './support/screens';
@@ -145,6 +145,20 @@ test('a refused start disables exam and checkout until the state has been read a
   await expect(shown(page, /briefly unavailable/)).toBeVisible();
   await page.unrouteAll();
   await expect(button(page, 'Subscribe')).toBeEnabled();
+});
+
+test('an attempt outlasts the end of Pro', async ({ page, site, learner }) => {
+  await learner.subscribe();
+  await startExam(page, learner, courses[1]);
+  await answerExam(page, site, learner.id, { to: 15 });
+  await site.billing.act({ user_id: learner.id, action: 'lapse' });
+  await page.goto('/');
+  await expect(button(page, /Locked, needs Pro/)).toHaveCount(29);
+
+  await page.goto(`${coursePath(courses[1])}/exam`);
+  await answerExam(page, site, learner.id, { from: 16, to: 16 });
+  await submitExam(page);
+  await expect(button(page, 'Download PDF')).toBeVisible();
 });
 
 test('a certificate is listed under Profile, shares its link and fills a profile entry', async ({

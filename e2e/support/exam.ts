@@ -16,9 +16,9 @@ async function examKeys(site: Site, userId: string) {
   return attempt.questions;
 }
 
-export async function startExam(page: Page, learner: Learner) {
-  await learner.finishLessons(freeCourse.lessons);
-  await learner.open(page, coursePath());
+export async function startExam(page: Page, learner: Learner, course = freeCourse) {
+  await learner.finishLessons(course.lessons);
+  await learner.open(page, coursePath(course));
   await button(page, 'Take the exam').click();
   await button(page, 'Start the exam').click();
   await expect(shown(page, 'Question 1 of 20')).toBeVisible();

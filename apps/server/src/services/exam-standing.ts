@@ -29,12 +29,12 @@ export async function findStanding(
   now: Date,
 ): Promise<Standing> {
   const course = found(await findCourseOutline(db, courseId));
-  await requireAccess(db, userId, course, now);
 
-  // An attempt comes first: a lesson added since it began does not lock it.
+  // An attempt comes first: neither a lapse nor a lesson added since it began locks it.
   const attempt = await findLatestAttempt(db, userId, courseId);
-  if (attempt?.passed) return { status: 'passed', attempt };
   if (attempt?.submitted_at === null) return { status: 'running', attempt };
+  await requireAccess(db, userId, course, now);
+  if (attempt?.passed) return { status: 'passed', attempt };
   if (attempt && now < cooldownEnd(attempt)) return { status: 'cooling_down', attempt };
 
   if (course.lessons.length === 0) throw noExam();
