@@ -35,6 +35,8 @@ interface ResultViewProps extends ViewOptions {
   isHead?: boolean;
   mark?: GridMark;
   maxHeight?: number;
+  /** The width that it will get, if that is known. */
+  width?: number;
 }
 
 interface RowCountProps {
@@ -62,6 +64,7 @@ export const ResultView = memo(function ResultView({
   isHead = false,
   mark,
   maxHeight = 460,
+  width,
   ...options
 }: ResultViewProps): ReactNode {
   const { t } = useTranslation();
@@ -116,7 +119,12 @@ export const ResultView = memo(function ResultView({
           />
         </View>
       ) : (
-        <ResultGrid table={table} mark={mark} maxHeight={room} />
+        <ResultGrid
+          table={table}
+          mark={mark}
+          maxHeight={room}
+          likelyWidth={width && width - BORDERS}
+        />
       )}
     </View>
   );

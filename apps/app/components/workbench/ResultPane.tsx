@@ -9,7 +9,7 @@ import { ScrollPane } from './ScrollPane';
 export function ResultPane(props: Omit<RunOutputProps, 'room'>): ReactNode {
   const { t } = useTranslation();
   const pane = useRef<ScrollView>(null);
-  const [room, setRoom] = useState<number>();
+  const [room, setRoom] = useState<RunOutputProps['room']>();
   const { report } = props.runner;
 
   useEffect(() => {
@@ -21,7 +21,9 @@ export function ResultPane(props: Omit<RunOutputProps, 'room'>): ReactNode {
       ref={pane}
       label={t('workbench.result')}
       contentContainerClassName="grow"
-      onLayout={({ nativeEvent }) => setRoom(Math.floor(nativeEvent.layout.height) - 1)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom({ width: Math.floor(layout.width), height: Math.floor(layout.height) - 1 })
+      }
     >
       <RunOutput room={room} {...props} />
     </ScrollPane>

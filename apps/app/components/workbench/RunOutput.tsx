@@ -23,8 +23,8 @@ export interface RunOutputProps {
   invitation: string;
   chart?: ChartSpec;
   tableFirst?: boolean;
-  /** The height to fit into, where there is one. */
-  room?: number;
+  /** The space to fit into, where there is one. */
+  room?: { width: number; height: number };
   /** More to say inside the verdict. */
   children?: ReactNode;
 }
@@ -87,7 +87,8 @@ export function RunOutput({
           key={`result-${report.serial}`}
           table={table}
           mark={markOf(verdict)}
-          maxHeight={room === undefined ? undefined : Math.max(room - taken, MIN_RESULT_HEIGHT)}
+          width={room?.width}
+          maxHeight={room && Math.max(room.height - taken, MIN_RESULT_HEIGHT)}
           {...(head ? { isHead: true } : { explorable: true, ...view })}
         />
       )}

@@ -1,5 +1,6 @@
-import type { Course, Dataset } from '@datacairn/core/api';
+import type { Course } from '@datacairn/core/api';
 import { labLanguageSchema, type LabLanguage } from '@datacairn/core/check';
+import type { Dataset } from '@datacairn/lab';
 import { z } from 'zod';
 import { engineDownloads } from '@/src/lab/engine-downloads';
 import { datasetQuery } from '@/src/queries/dataset';
@@ -38,5 +39,7 @@ export async function ensureLabFiles(
   options?: EnsureOptions,
 ): Promise<Dataset> {
   await labFiles.ensure(await filesFor({ datasets: [dataset], languages: [language] }), options);
-  return datasetQuery(dataset).load();
+  const { tables } = await datasetQuery(dataset).load();
+  // It goes to the engine with every run, so descriptions and previews stay behind.
+  return { tables: tables.map(({ name, data, twin }) => ({ name, data, twin })) };
 }

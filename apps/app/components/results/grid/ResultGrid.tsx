@@ -18,12 +18,14 @@ interface ResultGridProps {
   table: ResultTable;
   mark?: GridMark;
   maxHeight: number;
+  /** With this, rows are drawn at once instead of after measuring. */
+  likelyWidth?: number;
 }
 
 /** FlashList would lay the page out anew after every two rows. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 /** Most results are never scrolled, and rows out of sight would take longer than those in it. */
-const DRAW_DISTANCE = { atRest: 72, scrolling: 500 };
+const DRAW_DISTANCE = { atRest: 0, scrolling: 500 };
 
 /** The first rows, the last of them giving way to a marked row that lies beyond. */
 function rowsToShow(rowCount: number, marked = 0): number[] {
@@ -31,12 +33,17 @@ function rowsToShow(rowCount: number, marked = 0): number[] {
   return marked < LAB_LIMITS.gridRows ? first : [...first.slice(0, -1), marked];
 }
 
-export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNode {
+export function ResultGrid({
+  table,
+  mark,
+  maxHeight,
+  likelyWidth = 0,
+}: ResultGridProps): ReactNode {
   const { t } = useTranslation();
   const sideways = useRef<ScrollView>(null);
   const list = useRef<FlashListRef<number>>(null);
   const [scrollX] = useState(() => new Animated.Value(0));
-  const [viewport, setViewport] = useState(0);
+  const [viewport, setViewport] = useState(likelyWidth);
   const [page, setPage] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const [isDrawn, setIsDrawn] = useState(false);
@@ -103,7 +110,7 @@ export function ResultGrid({ table, mark, maxHeight }: ResultGridProps): ReactNo
                 overrideProps={FIRST_DRAW}
                 drawDistance={hasScrolled ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.atRest}
                 onScroll={() => setHasScrolled(true)}
-                onLoad={() => setIsDrawn(true)}
+                onLoad={mark && (() => setIsDrawn(true))}
                 renderItem={({ item }) => (
                   <GridRow
                     row={table.rows[item] ?? []}
