@@ -1,3 +1,5 @@
+// First, since it speeds up only the schemas that are made after it.
+import 'zod/compile';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { compact } from 'es-toolkit';
 import { createApp, type AppOptions } from './api/app';

@@ -1,11 +1,8 @@
 import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { MAX_REQUEST_BYTES } from '@datacairn/core/sync';
 import { ApiError } from '../api-error';
 import type { Services } from '../services';
@@ -47,7 +44,12 @@ export async function createApp(
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's own serializer encodes, which zod cannot compile. No reply has a codec.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => {
     sendError(new ApiError('not_found'), request, reply);

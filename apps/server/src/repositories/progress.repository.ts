@@ -36,8 +36,9 @@ const findLessonRecord = batched<{ userId: string; lessonId: string }, LessonRec
     const query = db
       .select({
         id: lessons.id,
-        labIds: sql<string[]>`array(select ${labSteps.id} ${labsOfLesson})`,
-        labNumbers: sql<number[]>`array(select ${labSteps.number} ${labsOfLesson})`,
+        // The driver reads JSON several times as fast as arrays.
+        labIds: sql<string[]>`to_json(array(select ${labSteps.id} ${labsOfLesson}))`,
+        labNumbers: sql<number[]>`to_json(array(select ${labSteps.number} ${labsOfLesson}))`,
         progress: lessonProgress,
       })
       .from(

@@ -1,5 +1,4 @@
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
 import { batched } from '../db/batched';
 import type { Executor } from '../db/database';
 import { profiles, sessions } from '../db/schema';
@@ -22,8 +21,9 @@ export const findSession = batched<string, FoundSession | undefined>((db) => {
     .prepare('find_sessions');
 
   return async (tokenHashes) => {
-    const found = keyBy(await query.execute({ tokenHashes }), (row) => row.token_hash);
-    return tokenHashes.map((tokenHash) => found[tokenHash]);
+    const rows = await query.execute({ tokenHashes });
+    const found = new Map(rows.map((row) => [row.token_hash, row]));
+    return tokenHashes.map((tokenHash) => found.get(tokenHash));
   };
 });
 

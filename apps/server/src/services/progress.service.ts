@@ -74,6 +74,6 @@ export class ProgressService {
     const now = this.clock();
     const { accepted, toSave, rejected } = mergePush(admitted, stored, now.getTime());
     const isSaved = await saveChanges(db, { userId: id, revision, changes: toSave });
-    return isSaved ? { ...accepted, rejected, server_now: now.toISOString() } : null;
+    return isSaved ? { rejected, server_now: now.toISOString(), ...accepted } : null;
   }
 }

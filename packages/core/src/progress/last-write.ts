@@ -12,12 +12,16 @@ export function overwrites(write: Write, other: Write | undefined): boolean {
 
 /** The time of an edit made at `now`: never before the version that it replaces. */
 export function stampEdit(now: number, replaces?: string): string {
-  return new Date(replaces ? Math.max(now, Date.parse(replaces) + 1) : now).toISOString();
+  return new Date(editTime(now, replaces)).toISOString();
+}
+
+function editTime(now: number, replaces?: string): number {
+  return replaces ? Math.max(now, Date.parse(replaces) + 1) : now;
 }
 
 /** A time in the future becomes that of an edit made now. */
 export function clampTime(at: string, now: number, replaces?: string): string {
-  const latest = Date.parse(stampEdit(now, replaces));
+  const latest = editTime(now, replaces);
   return new Date(Math.max(0, Math.min(Date.parse(at), latest))).toISOString();
 }
 
