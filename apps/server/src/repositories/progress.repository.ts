@@ -36,7 +36,7 @@ const findLessonRecord = batched<{ userId: string; lessonId: string }, LessonRec
     const query = db
       .select({
         id: lessons.id,
-        // The driver reads JSON several times as fast as arrays.
+        // The driver reads JSON faster than arrays.
         labIds: sql<string[]>`to_json(array(select ${labSteps.id} ${labsOfLesson}))`,
         labNumbers: sql<number[]>`to_json(array(select ${labSteps.number} ${labsOfLesson}))`,
         progress: lessonProgress,

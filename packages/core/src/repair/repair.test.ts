@@ -32,6 +32,7 @@ describe('SQL', () => {
     ['n – 1, sum(a)–sum(b), a – o.b, a – b AS c', 'n - 1, sum(a)-sum(b), a - o.b, a - b AS c'],
     ['FROM t – all rows, for now', 'FROM t -- all rows, for now'],
     ['a\n– 10 dearest', 'a\n-- 10 dearest'],
+    ['FROM t – done.', 'FROM t -- done.'],
     ['a = ‘open', "a = 'open"],
   ])('repairs %s', (typed, meant) => {
     expect(repairCode(typed, 'sql')).toBe(meant);

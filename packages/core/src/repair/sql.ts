@@ -15,7 +15,7 @@ import {
 const LINE_COMMENT = /(?:--|[—–])[^\r\n]*/y;
 /** The shorter dash between two values. Before prose, it opens a comment like the longer one. */
 const PASTED_MINUS =
-  /–(?<=[\w)] *.) *(?:[\d(]|\w+[_.]|\w+ *(?:[()*/+<>=]|,\s*$|\b(?:AS|FROM)\b))/my;
+  /–(?<=[\w)] *.) *(?:[\d(]|\w+[_.]\w|\w+ *(?:[()*/+<>=]|,\s*$|\b(?:AS|FROM)\b))/my;
 const DOLLAR_STRING = /(\$(?:[\p{L}_][\p{L}\p{N}_]*)?\$)[^]*?\1/uy;
 const ESCAPE_STRING = /[eE]'(?:[^'\\]|\\[^]|'')*'/y;
 const WORD = /[\p{L}_][\p{L}\p{M}\p{N}_$]*/uy;

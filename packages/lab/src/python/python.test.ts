@@ -152,6 +152,11 @@ describe('results', () => {
 });
 
 describe('printing and errors', () => {
+  it("pins a warning on the learner's line", async () => {
+    const { printed } = await run("bern = orders[orders.city == 'Bern']\nbern['n'] = 1");
+    expect(printed?.text).toMatch(/^<lab>:2: SettingWithCopyWarning/);
+  });
+
   it('keeps the start of a flood', async () => {
     const { printed } = await run("for _ in range(9000): print('x' * 99)");
     expect(printed?.text).toHaveLength(LAB_LIMITS.maxOutputChars);

@@ -1,6 +1,6 @@
-"""Tracebacks that show the learner's own lines only."""
+"""Tracebacks and warnings that show the learner's own lines only."""
 
-from traceback import StackSummary, TracebackException
+from traceback import StackSummary, TracebackException, extract_stack
 
 from .results import Outcome
 
@@ -25,6 +25,12 @@ def error_outcome(error: BaseException) -> Outcome:
     elif frames:
         outcome["line"] = frames[-1].lineno
     return outcome
+
+
+def format_warning(message: object, category: type[Warning], *_: object, **__: object) -> str:
+    lines = [frame.lineno for frame in extract_stack() if frame.filename == FILENAME]
+    place = f"{FILENAME}:{lines[-1]}: " if lines else ""
+    return f"{place}{category.__name__}: {message}\n"
 
 
 def _shortened(part: str) -> str:

@@ -5,13 +5,14 @@ import builtins
 import linecache
 import random
 import sys
+import warnings
 from json import dumps, loads
 from types import ModuleType
 
 import numpy as np
 import pandas as pd
 
-from .errors import FILENAME, error_outcome
+from .errors import FILENAME, error_outcome, format_warning
 from .printing import CappedOutput
 from .results import Limits, Outcome, result_outcome
 from .tables import tables_for
@@ -25,6 +26,7 @@ def run(request_json: str) -> str:
     main = sys.modules["__main__"] = ModuleType("__main__")
     vars(main).update(tables, pd=pd, np=np)
     output = sys.stdout = sys.stderr = CappedOutput(limits["maxOutputChars"])
+    warnings.formatwarning = format_warning
     # The restored heap would repeat its random numbers, and an unseeded solution look fair.
     random.seed()
     np.random.seed()
